@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // zod uses `export * as`, which Metro cannot bundle without this plugin.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+};
