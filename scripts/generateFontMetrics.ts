@@ -1,0 +1,84 @@
+import {execFileSync} from 'node:child_process';
+import {writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {openSync, type Font} from 'fontkit';
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import {FONT_FAMILIES} from '../styles/tokens';
+
+type FontWeight = keyof typeof FONT_FAMILIES;
+
+/** Consecutive code points that have the same advance widths. */
+interface WidthRange {
+  firstCodePoint: number;
+  lastCodePoint: number;
+  advanceWidths: Record<FontWeight, number>;
+}
+
+const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'lib/domain/fontMetrics.json');
+
+function openFont(fontFamily: string): Font {
+  const fontPath = path.join(
+    PROJECT_DIRECTORY,
+    `assets/fonts/${fontFamily}.otf`,
+  );
+  const font = openSync(fontPath);
+  if ('fonts' in font) {
+    throw new Error(`Expected a single font in ${fontPath}, not a collection`);
+  }
+  return font;
+}
+
+function collectWidthRanges(fonts: Record<FontWeight, Font>): WidthRange[] {
+  // Phones may draw these code points with the wider system emoji font.
+  const codePoints = fonts.regular.characterSet
+    .filter(
+      codePoint =>
+        !/\p{Emoji_Presentation}/u.test(String.fromCodePoint(codePoint)),
+    )
+    .filter(codePoint => fonts.regular.hasGlyphForCodePoint(codePoint))
+    .sort((left, right) => left - right);
+
+  const ranges: WidthRange[] = [];
+  for (const codePoint of codePoints) {
+    const advanceWidths = mapValues(
+      fonts,
+      font => font.glyphForCodePoint(codePoint).advanceWidth,
+    );
+    const lastRange = ranges.at(-1);
+    if (
+      lastRange?.lastCodePoint === codePoint - 1 &&
+      isEqual(lastRange.advanceWidths, advanceWidths)
+    ) {
+      lastRange.lastCodePoint = codePoint;
+    } else {
+      ranges.push({
+        firstCodePoint: codePoint,
+        lastCodePoint: codePoint,
+        advanceWidths,
+      });
+    }
+  }
+  return ranges;
+}
+
+function generateFontMetrics(): void {
+  const fonts = mapValues(FONT_FAMILIES, openFont);
+  const ranges = collectWidthRanges(fonts);
+  const fontMetrics = {
+    unitsPerEm: fonts.regular.unitsPerEm,
+    firstCodePoints: ranges.map(range => range.firstCodePoint),
+    lastCodePoints: ranges.map(range => range.lastCodePoint),
+    advanceWidths: {
+      regular: ranges.map(range => range.advanceWidths.regular),
+      semiBold: ranges.map(range => range.advanceWidths.semiBold),
+      bold: ranges.map(range => range.advanceWidths.bold),
+    },
+  };
+  writeFileSync(OUTPUT_PATH, JSON.stringify(fontMetrics));
+  execFileSync('npx', ['prettier', '--write', OUTPUT_PATH]);
+  console.log(`Wrote ${ranges.length} code point ranges to ${OUTPUT_PATH}`);
+}
+
+generateFontMetrics();
