@@ -1,0 +1,26 @@
+import type {CategoryRules} from '../ruleTypes';
+import {BUSINESS, COMPETITOR} from './terms';
+
+export const comparison: CategoryRules = {
+  phrases: [
+    `(far |much |way )?[a-z]{2,12}(?<=er|more|less)( [a-z]{2,12})? «than» (at |in |from )?${COMPETITOR}`,
+    `«unlike» (${COMPETITOR}|(other|most|many|ordinary|typical) [a-z]{3,14}|others)`,
+    `«outperform|outlast|outshine|outclass|beat»s? ${COMPETITOR}`,
+    `«superior» to (${COMPETITOR}|any|all|other)`,
+    `«compared» (to|with) ${COMPETITOR}`,
+    `(twice|three times|\\d{1,2}x|\\d{1,2} times|half) (as|the) [a-z]{3,12} «as|of» ${COMPETITOR}`,
+    '«ahead» of (the|our) (competition|competitors|rest)',
+    '(nobody|no one) «does|makes|cleans|knows» …better',
+    `no «other» ([a-z]{2,12} )?${BUSINESS} (can|comes|offers|does|matches|has|gives)`,
+    `(other ${BUSINESS}|competitors|others) «can't|cannot|cut|overcharge|don't|won't»`,
+    '«like» no other',
+    "(won't|can't|will not) «find» …(anywhere else|elsewhere|better)",
+  ],
+  exceptions: [
+    '(than|unlike) (any )?other (days?|times?|months?|weeks?|years?|seasons?|mornings?)',
+    'unlike (most|other|many) (days?|weeks?|years?|mornings?|[a-z]{3,6}days)',
+    '(earlier|later|smaller|rather|other) than',
+    'than the (rest|others) (of|in the (batch|tray|box))',
+    "(some|while|and|but) others (can't|cannot|don't|won't)",
+  ],
+};

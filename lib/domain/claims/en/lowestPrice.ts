@@ -1,0 +1,24 @@
+import type {CategoryRules} from '../ruleTypes';
+import {IN_MARKET} from './terms';
+
+export const lowestPrice: CategoryRules = {
+  phrases: [
+    `(the )?«lowest|best|keenest» (possible |ever )?(price|prices|priced|rates?|fees?|costs?|deals?|premiums?|quotes?|commission)( ${IN_MARKET})?`,
+    `(the )?«cheapest»( [a-z]{3,12})?( ${IN_MARKET})?`,
+    '«unbeatable|unbeaten|unmatched» (price|prices|value|deals?|rates?|offers?)',
+    '(prices?|rates?|fees?) (are |is )(the )?«lowest|unbeatable|best»',
+    "(won't|can't|cannot|will not|never) be «beat|undersold|undercut»(en)?( on price)?",
+    "(won't|can't|cannot|will not|never) «find|get|buy» …(cheaper|for less|lower price|better (price|deal))",
+    '(nobody|no one) (can )?«beat|sell|charge|does|is»s? …(prices?|for less|less|cheaper)',
+    '«beat» any (price|quote)',
+    `(the )?«most» (affordable|competitive) …(${IN_MARKET}|prices?|rates?)`,
+    `(the )?«least» expensive …${IN_MARKET}`,
+    '«rock» bottom prices?',
+    '«highest|top» (prices?|dollar) paid',
+  ],
+  exceptions: [
+    '(our|my) (cheapest|lowest|best) (option|plan|ticket|package|tier|room|item|priced|membership|price is)',
+    "cheapest (option|way|time|day|month|plan|isn't|is not|is rarely|is often|on the menu|first)",
+    '(sort|sorted|filter|order) by (the )?(lowest|cheapest)',
+  ],
+};
