@@ -1,4 +1,5 @@
-import {readdirSync, readFileSync} from 'node:fs';
+import assert from 'node:assert/strict';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -37,5 +38,12 @@ export function listFiles(directory: string): string[] {
 export function listDependencyDirectories(): string[] {
   return Object.keys(readManifest('.').dependencies ?? {}).map(
     name => `node_modules/${name}`,
+  );
+}
+
+export function assertPathExists(filePath: string, referrerPath: string): void {
+  assert(
+    existsSync(resolvePath(filePath)),
+    `${referrerPath} names ${filePath}, which does not exist.`,
   );
 }
