@@ -9,6 +9,11 @@ import {
   readText,
   resolvePath,
 } from './native/projectFiles';
+import {
+  buildReleaseBundle,
+  findPackageDirectory,
+  PLATFORMS,
+} from './native/releaseBundle';
 
 interface LicenseEntry {
   name: string;
@@ -68,7 +73,7 @@ function getLicenseText(licenseId: string): string {
       // Each entry has its own copyright line in place of the placeholder.
       .replace(/^Copyright .*<year>.*\n+/im, '')
       // Hard line wraps would break again at the width of a phone.
-      .replace(/(?<=\S) *\n(?=[a-z("])/g, ' ')
+      .replace(/(?<=\S) *\n(?=\S)/g, ' ')
       .trim()
   );
 }
@@ -77,7 +82,15 @@ function writeJson(filePath: string, value: unknown): void {
   writeFileSync(resolvePath(filePath), `${JSON.stringify(value, null, 2)}\n`);
 }
 
-const packageEntries = listDependencyDirectories().map(createPackageEntry);
+/** Most transitive dependencies are build tools; the bundles show which ones ship. */
+function listShippedPackageDirectories(): string[] {
+  const bundledDirectories = PLATFORMS.flatMap(
+    platform => buildReleaseBundle(platform).sources,
+  ).flatMap(source => findPackageDirectory(source) ?? []);
+  return uniq([...listDependencyDirectories(), ...bundledDirectories]);
+}
+
+const packageEntries = listShippedPackageDirectories().map(createPackageEntry);
 const entries = [
   ...FONT_ENTRIES,
   ...sortBy(uniqBy(packageEntries, 'name'), 'name'),
