@@ -4,7 +4,7 @@ import {EXPERT} from './terms';
 export const authority: CategoryRules = {
   phrases: [
     '«clinically|scientifically|medically|dermatologically|lab|laboratory» (proven|tested|approved|validated|backed|shown|verified|endorsed)',
-    `${EXPERT} «recommend|approve|endorse|tested|trusted|developed|formulated|agree|swear»(s|d|ed)?`,
+    `${EXPERT} «recommend|approve|endorse|tested|trusted|developed|formulated|agree|swear|love|trust»(s|d|ed)?`,
     `«recommended|approved|endorsed|trusted|used|developed|formulated|backed|loved|tested» by …(${EXPERT}|science|research|the (fda|nhs)|thousands|millions)`,
     '(fda|nhs|government|mhra|usda|epa|nasa) «approved|cleared|certified|endorsed|recommended|registered|backed»',
     '«proven» (results?|to [a-z]{3,12}|effective|formula|method|system|by)',

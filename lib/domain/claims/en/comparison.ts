@@ -15,6 +15,7 @@ export const comparison: CategoryRules = {
     `(other ${BUSINESS}|competitors|others) «can't|cannot|cut|overcharge|don't|won't»`,
     '«like» no other',
     "(won't|can't|will not) «find» …(anywhere else|elsewhere|better)",
+    '(better|fresher|cheaper|tastier|healthier|stronger|safer) «than» (any |the |anything )?(supermarket|shop bought|store bought|chain|high street|dealership|dealer|big box)',
   ],
   exceptions: [
     '(than|unlike) (any )?other (days?|times?|months?|weeks?|years?|seasons?|mornings?)',

@@ -21,6 +21,9 @@ export const guaranteedResult: CategoryRules = {
     '«sure|certain|bound» to (pass|lose|profit|succeed|double|rise|sell)',
     "(you|your [a-z]{2,10})('ll| will) (definitely |certainly )?«pass|lose|double|triple» (your (test|exam|money|income|sales)|first time|weight|\\d{1,3})",
     '«every|all» (single |of our |our )?(student|client|member|learner|pupil)s? (passes|pass|gets results|sees results|loses|succeeds?)',
+    `${OUTCOME} (is |are )?«assured|certain|inevitable»`,
+    '«ensure|assure»s? (your |a )?(success|pass|results|admission|profits?)',
+    "(or|if you don't [a-z]{3,10},) (get )?your «money» back",
   ],
   exceptions: [
     'guaranteed? (for|against) …(\\d|one|two|three|five|six|ten|twelve|defects)',

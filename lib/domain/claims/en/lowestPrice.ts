@@ -9,7 +9,7 @@ export const lowestPrice: CategoryRules = {
     '(prices?|rates?|fees?) (are |is )(the )?«lowest|unbeatable|best»',
     "(won't|can't|cannot|will not|never) be «beat|undersold|undercut»(en)?( on price)?",
     "(won't|can't|cannot|will not|never) «find|get|buy» …(cheaper|for less|lower price|better (price|deal))",
-    '(nobody|no one) (can )?«beat|sell|charge|does|is»s? …(prices?|for less|less|cheaper)',
+    '(nobody|no one) (else )?(in [a-z]{3,12} )?(can )?«beat|sell|charge|does|is»s? …(prices?|for less|less|cheaper)',
     '«beat» any (price|quote)',
     `(the )?«most» (affordable|competitive) …(${IN_MARKET}|prices?|rates?)`,
     `(the )?«least» expensive …${IN_MARKET}`,

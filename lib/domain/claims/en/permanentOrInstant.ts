@@ -8,7 +8,7 @@ export const permanentOrInstant: CategoryRules = {
     '(remove|eliminate|erase|fix|stop|rid of|lose|end|banish|gone|off)s? …«permanently|forever»',
     '(remove|eliminate|erase|fix|stop|rid of|lose|end|banish|gone|it off)s? …for «good»(?! [a-z])',
     '«last»(s|ing)? (forever|a lifetime|for life)',
-    '«never» (ever )?(comes? back|returns|fades?|rusts?|wears? out|breaks?|chips?|(shave|wax|diet|paint|worry about)(?= )…again)',
+    '«never» (ever )?(comes? back|returns|fades?|rusts?|wears? out|breaks?|chips?)',
     '«instant|immediate|overnight» (results?|relief|weight loss|lift|facelift|glow|effects?|improvement|whitening|transformation|cure|fix|success|approval)',
     '«instantly|immediately» (remov|eras|lift|smooth|whiten|reliev|tighten|transform|cur|eliminat|look|younger|slim|brighten|repair)(e?s|er)',
     '«instantly» (remove|erase|lift|smooth|whiten|relieve|tighten|transform|eliminate|look|slim)',
@@ -21,6 +21,8 @@ export const permanentOrInstant: CategoryRules = {
     '«perfect|flawless» (results?|skin|teeth|smile|finish|vision|repairs?|scores?|every time)',
     '«years» younger',
     `${TOTALLY} «eliminat|remov|eras|restor»(e|es)`,
+    '«never» (ever )?(have to |need to )?(shave|wax|diet|paint|worry about|suffer|clean|see (a|another)) …again',
+    '«instantly» (whiter|smoother|firmer|brighter|tighter|slimmer|thicker)',
   ],
   exceptions: [
     'semi permanent',
@@ -30,5 +32,6 @@ export const permanentOrInstant: CategoryRules = {
     '(days?|weeks?|go|going) without (any )?exercis',
     'never break (the|a|your)',
     'without giving up (on|your)',
+    "(sold|were|was|all|they're|usually) gone (in|within|after)",
   ],
 };

@@ -29,5 +29,6 @@ export const rank: CategoryRules = {
     'our first',
     'first (time|day|week|visit|snow|frost|thing|year|job|trip|weekend|[a-z]{3,6}day)',
     '(only|first) (open|available|deliver|ship|valid|sold|in|a|\\d)',
+    '(at|to) (#1|no\\. 1|no\\.1|number (one|1)) [a-z]{3,12} (street|road|lane|avenue|square)',
   ],
 };

@@ -28,7 +28,7 @@ export const OFFERING: string = joinTerms(
 );
 
 export const COMPETITOR: string = joinTerms(
-  '(?:the |our |any |all |most )?(?:of (?:the|our) )?(?:competitors?|competition|rivals?)',
+  '(?:the |our |any |all |most |every )?(?:of (?:the|our) )?(?:competitors?|competition|rivals?)',
   `(?:(?:any|every|all|most|all the|the) )?other (?:[a-z]{2,12} )?${BUSINESS}`,
   `(?:the |any |most )?(?:big|leading|ordinary|high street|supermarket|chain|name) (?:name )?${BUSINESS}`,
   'any other|any(?:one|body|where) else|every(?:one|body) else|the rest(?! of)|the others',
