@@ -55,7 +55,7 @@ const ZERO: MetricRange = {max: 0, min: 0};
 function createTitleMetrics(fontSize: MetricRange): TextMetrics {
   return {
     fontSize,
-    lineHeightRatio: {max: 1.26, min: 1.2},
+    lineHeightRatio: {max: 1.26, min: 1.15},
     gapBefore: ZERO,
     horizontalPadding: ZERO,
     verticalPadding: ZERO,
@@ -65,7 +65,7 @@ function createTitleMetrics(fontSize: MetricRange): TextMetrics {
 function createBodyMetrics(maxGapBefore: number): TextMetrics {
   return {
     fontSize: {max: 44, min: 32},
-    lineHeightRatio: {max: 1.55, min: 1.35},
+    lineHeightRatio: {max: 1.55, min: 1.25},
     gapBefore: {max: maxGapBefore, min: 16},
     horizontalPadding: ZERO,
     verticalPadding: ZERO,
@@ -74,7 +74,7 @@ function createBodyMetrics(maxGapBefore: number): TextMetrics {
 
 export const ENDING_BLOCK_METRICS: TextMetrics = {
   fontSize: {max: 36, min: 26},
-  lineHeightRatio: {max: 1.5, min: 1.3},
+  lineHeightRatio: {max: 1.5, min: 1.25},
   gapBefore: {max: 46, min: 20},
   horizontalPadding: {max: 40, min: 28},
   verticalPadding: {max: 34, min: 20},

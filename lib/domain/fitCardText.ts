@@ -40,7 +40,7 @@ const SHRINK_STEPS: ShrinkStep[] = [
     fontRatio: stepIndex / 6,
     spacingRatio: 0,
   })),
-  {fontRatio: 1, spacingRatio: 0.5},
+  ...[0.25, 0.5, 0.75].map(spacingRatio => ({fontRatio: 1, spacingRatio})),
   LAST_SHRINK_STEP,
 ];
 

@@ -1,4 +1,3 @@
-import sum from 'lodash/sum';
 import {getGraphemeWidth, type MeasuredText} from './measureText';
 
 // All widths in this module are in em.
@@ -122,16 +121,18 @@ function getLineText(text: MeasuredText, line: LineRange): string {
 
 function ellipsizeLine(
   text: MeasuredText,
-  {startIndex, endIndex}: LineRange,
+  startIndex: number,
   maxWidth: number,
 ): string {
-  const availableWidth = maxWidth - getGraphemeWidth(ELLIPSIS, text.fontWeight);
-  let cutIndex = endIndex;
-  while (sum(text.widths.slice(startIndex, cutIndex)) > availableWidth) {
-    cutIndex--;
+  let lineWidth = getGraphemeWidth(ELLIPSIS, text.fontWeight);
+  let endIndex = startIndex;
+  for (; endIndex < text.graphemes.length; endIndex++) {
+    lineWidth += text.widths[endIndex] ?? 0;
+    if (lineWidth > maxWidth || text.graphemes[endIndex] === '\n') {
+      break;
+    }
   }
-  const lineText = getLineText(text, {startIndex, endIndex: cutIndex});
-  return lineText.trimEnd() + ELLIPSIS;
+  return getLineText(text, {startIndex, endIndex}).trimEnd() + ELLIPSIS;
 }
 
 /** Returns the text of each line. The last ends in an ellipsis when text continues after it. */
@@ -144,6 +145,6 @@ export function formatLines(
   return lines.map((line, lineIndex) =>
     isComplete || lineIndex < lines.length - 1
       ? getLineText(text, line)
-      : ellipsizeLine(text, line, maxWidth),
+      : ellipsizeLine(text, line.startIndex, maxWidth),
   );
 }
