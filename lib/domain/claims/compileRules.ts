@@ -1,6 +1,7 @@
 import once from 'lodash/once';
 
 import {CLAIM_CATEGORIES, type ClaimCategory} from './claimCategory';
+import {joinTerms} from './joinTerms';
 import type {LanguageRules} from './ruleTypes';
 
 /** Each expression is built on first use, since a text needs few of them. */
@@ -9,7 +10,7 @@ export type CompiledRule = {
   category: ClaimCategory;
   /** Sticky at the keyword; group 1 is the part of the phrase before it. */
   getPhrasePattern: () => RegExp;
-  getExceptionPattern: () => RegExp;
+  exceptionPatternGetters: (() => RegExp)[];
   /** Sticky at the start of the phrase. */
   getDisclaimerPrefixPattern: () => RegExp;
   /** Sticky at the end of the phrase. */
@@ -23,10 +24,6 @@ export function getBigramKey(text: string, index: number): number {
   return text.charCodeAt(index) * 0x10000 + text.charCodeAt(index + 1);
 }
 
-function joinAlternatives(patterns: string[]): string {
-  return patterns.length > 0 ? `(?:${patterns.join('|')})` : '(?!)';
-}
-
 function compileLanguage(language: LanguageRules): CompiledRule[] {
   const createPatternGetter = (source: string, flags: string): (() => RegExp) =>
     once(
@@ -37,19 +34,18 @@ function compileLanguage(language: LanguageRules): CompiledRule[] {
         ),
     );
   const getDisclaimerPrefixPattern = createPatternGetter(
-    `(?<=${joinAlternatives(language.disclaimerPrefixes)})`,
+    `(?<=${joinTerms(...language.disclaimerPrefixes)})`,
     'y',
   );
   const getDisclaimerSuffixPattern = createPatternGetter(
-    joinAlternatives(language.disclaimerSuffixes),
+    joinTerms(...language.disclaimerSuffixes),
     'y',
   );
 
   return CLAIM_CATEGORIES.flatMap(category => {
     const {phrases, exceptions} = language.categories[category];
-    const getExceptionPattern = createPatternGetter(
-      joinAlternatives(exceptions),
-      'g',
+    const exceptionPatternGetters = exceptions.map(exception =>
+      createPatternGetter(exception, 'g'),
     );
     return phrases.flatMap(phrase => {
       const [prefix = '', keywords = '', suffix = ''] = phrase
@@ -63,7 +59,7 @@ function compileLanguage(language: LanguageRules): CompiledRule[] {
         keyword,
         category,
         getPhrasePattern,
-        getExceptionPattern,
+        exceptionPatternGetters,
         getDisclaimerPrefixPattern,
         getDisclaimerSuffixPattern,
       }));

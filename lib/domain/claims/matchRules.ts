@@ -12,6 +12,22 @@ function matchAtIndex(
   return pattern.exec(text);
 }
 
+function hasOverlappingMatch(
+  pattern: RegExp,
+  text: string,
+  startIndex: number,
+  endIndex: number,
+): boolean {
+  let match = matchAtIndex(pattern, text, 0);
+  while (match && match.index < endIndex) {
+    if (match.index + match[0].length > startIndex) {
+      return true;
+    }
+    match = matchAtIndex(pattern, text, match.index + 1);
+  }
+  return false;
+}
+
 function hasException(
   rule: CompiledRule,
   text: string,
@@ -23,16 +39,14 @@ function hasException(
     keywordIndex + EXCEPTION_CONTEXT_LENGTH,
   );
   const keywordOffset = keywordIndex - contextIndex;
-  const pattern = rule.getExceptionPattern();
-
-  let match = matchAtIndex(pattern, context, 0);
-  while (match && match.index < keywordOffset + rule.keyword.length) {
-    if (match.index + match[0].length > keywordOffset) {
-      return true;
-    }
-    match = matchAtIndex(pattern, context, match.index + 1);
-  }
-  return false;
+  return rule.exceptionPatternGetters.some(getPattern =>
+    hasOverlappingMatch(
+      getPattern(),
+      context,
+      keywordOffset,
+      keywordOffset + rule.keyword.length,
+    ),
+  );
 }
 
 function matchRule(

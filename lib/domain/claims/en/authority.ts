@@ -16,6 +16,8 @@ export const authority: CategoryRules = {
     '«patented»( [a-z]{3,12})?',
     '(patient|cure|weight loss) «testimonial|success»(s| stor(y|ies))',
     `\\d{1,2} «out» of \\d{1,3} (${EXPERT}|women|men|users|customers|people)`,
+    '«certified|accredited|tested|verified» by …(labs?|laborator(y|ies)|universit(y|ies)|government|fda)',
+    '«used|worn|chosen|trusted» (by|in) …(hospitals|clinics|olympi[a-z]{1,4}|athletes|stars|professionals)',
   ],
   exceptions: [
     '(your|my|our|if a|if the|unless a|ask a|what the) (doctor|dentist|vet|physio|pharmacist|dermatologist|physician) (recommend|approve|agree)',

@@ -16,6 +16,9 @@ export const comparison: CategoryRules = {
     '«like» no other',
     "(won't|can't|will not) «find» …(anywhere else|elsewhere|better)",
     '(better|fresher|cheaper|tastier|healthier|stronger|safer) «than» (any |the |anything )?(supermarket|shop bought|store bought|chain|high street|dealership|dealer|big box)',
+    'no «other» ([a-z]{2,12} ){1,2}(gets|can|will|does|comes|makes|delivers)',
+    '«head» and shoulders above',
+    `«put|leave»s? (${COMPETITOR}) (to shame|behind|in the dust)`,
   ],
   exceptions: [
     '(than|unlike) (any )?other (days?|times?|months?|weeks?|years?|seasons?|mornings?)',
@@ -23,5 +26,6 @@ export const comparison: CategoryRules = {
     '(earlier|later|smaller|rather|other) than',
     'than the (rest|others) (of|in the (batch|tray|box))',
     "(some|while|and|but) others (can't|cannot|don't|won't)",
+    'some …[a-z]{1,10}, others',
   ],
 };

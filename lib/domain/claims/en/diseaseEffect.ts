@@ -8,7 +8,7 @@ export const diseaseEffect: CategoryRules = {
     `(natural |proven |effective )?«cure|remedy|antidote» for …${CONDITION}`,
     `${CONDITION} «cure|remedy|fighting|busting|reversal»`,
     `${CONDITION} (will |just |simply |is |are )?«disappear|vanish|gone|melt»(s|es|ed)?`,
-    `say «goodbye» to …${CONDITION}`,
+    `((say|wave) )?«goodbye|farewell» to …${CONDITION}`,
     `«good|great|effective|works» (for|against|on) (your )?${CONDITION}`,
     '«miracle|miraculous» [a-z]{3,14}',
     '«cure» all',
@@ -29,6 +29,9 @@ export const diseaseEffect: CategoryRules = {
     `«reduc|lower|cut»(e|s|es|ing)? (your |the )?risk of …${CONDITION}`,
     '«repair|heal»s? (your |the )?(gut|liver|joints|cells|dna|damaged skin)',
     '«balanc»(e|es|ing) (your )?hormones',
+    `«alleviat|cur|tackl|target|defeat|conquer|zap|calm|improv|control|manag|destroy|attack|slow|correct|resolv|dissolv»(e|s|es|ed|ing)? …${CONDITION}`,
+    `${CONDITION} «relief|prevention|killer|fighter»`,
+    '(better than|replaces?|throw away|instead of|come off|ditch) (your |the )?«medication|medicine|pills|painkillers|antibiotics|inhaler»',
   ],
   exceptions: [
     '(digital|phone|social media|screen|wardrobe) detox',
@@ -39,5 +42,7 @@ export const diseaseEffect: CategoryRules = {
     'pain (au|de|points?)',
     '(a|small|minor|no) miracle (that|we|it|the|how|anyone|when|of)',
     'miracle (on|that)',
+    '(how|ways?|tips?) to (treat|manage|prevent|ease|control|reduce)',
+    '(ask|consult|see) (a|your) (gp|doctor|dentist|pharmacist) …(treat|manag|control|prevent)',
   ],
 };

@@ -16,7 +16,7 @@ export const englishRules: LanguageRules = {
   wordStart: "(?<![a-z0-9'])",
   wordEnd: '(?![a-z])',
   disclaimerPrefixes: [
-    "(?<![a-z])(not|never|cannot|nor|[a-z]{2,6}n't) ((be|always|necessarily|an?|the|yet|to|offer|promise|claim|say|give|expect|intended|meant|designed|pretend|that|it|is|it's|we|are|we're) ){0,5}",
+    "(?<![a-z])(not|never|cannot|nor|[a-z]{2,6}n't) ((be|always|necessarily|an?|the|yet|to|offer|promise|claim|say|give|expect|intended|meant|designed|pretend|that|it|is|it's|we|are|we're|see|get|pick|choose|buy|go for|chase|just pick|believe in|guarantee|call) ){0,5}",
     '(?<![a-z])no (such thing as )?(an? )?',
     '(nobody|no one|nothing|no [a-z]{3,12}) (can|is|will) (ever |honestly |truly )?(promise |offer |be )?(an? |you )?',
     '(beware|wary|sceptical|skeptical|suspicious|careful) (of|about) …"?',

@@ -15,10 +15,16 @@ export const lowestPrice: CategoryRules = {
     `(the )?«least» expensive …${IN_MARKET}`,
     '«rock» bottom prices?',
     '«highest|top» (prices?|dollar) paid',
+    '«never» (knowingly )?(undersold|beaten|undercut)',
+    '«find» (it|them|one|a) (cheaper|for less|lower price|better price)',
+    '«price» (beat|match) (guarantee|promise)',
+    '(prices?|rates?) (that )?«nobody|no» (one )?(else )?can (beat|match)',
+    '«cheaper|less» than (anywhere|anyone)',
   ],
   exceptions: [
     '(our|my) (cheapest|lowest|best) (option|plan|ticket|package|tier|room|item|priced|membership|price is)',
     "cheapest (option|way|time|day|month|plan|isn't|is not|is rarely|is often|on the menu|first)",
     '(sort|sorted|filter|order) by (the )?(lowest|cheapest)',
+    '(is|are) cheapest (in|on|at|during|when|before|after) (?!town|the (area|city|country|market))',
   ],
 };

@@ -17,6 +17,12 @@ export const naturalOrGreen: CategoryRules = {
     '«net» zero',
     '«good|kind|better|safe|gentle|harmless» (for|to|on) the (planet|environment|earth)',
     '«sustainably» (made|sourced|produced|grown)',
+    '(no|zero) «impact|harm» (on|to) the (environment|planet)',
+    '«green|eco» (cleaning|products?|choice|packaging|alternative|option)',
+    '(truly|fully|most|a) «sustainable» (choice|products?|brand|packaging|fashion|option|alternative)',
+    '«save|saves|saving» the planet',
+    '«clean» (beauty|ingredients)',
+    '«naturally» derived',
   ],
   exceptions: [
     '(completely|totally|perfectly|only|entirely|all) natural (to|for|light|that|reaction|part)',

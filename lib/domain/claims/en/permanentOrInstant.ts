@@ -23,6 +23,11 @@ export const permanentOrInstant: CategoryRules = {
     `${TOTALLY} «eliminat|remov|eras|restor»(e|es)`,
     '«never» (ever )?(have to |need to )?(shave|wax|diet|paint|worry about|suffer|clean|see (a|another)) …again',
     '«instantly» (whiter|smoother|firmer|brighter|tighter|slimmer|thicker)',
+    '«take|knock|wipe»s? …years off',
+    '«stay|keep»s? (it |the weight )?(off|gone|white|slim|away) (forever|for good|for life)',
+    '«once» and for all',
+    '«zero|no» (effort|work) (needed|required)',
+    '«perfect»(ly)? (restored|repaired|straight teeth|white teeth|the first time)',
   ],
   exceptions: [
     'semi permanent',
@@ -33,5 +38,6 @@ export const permanentOrInstant: CategoryRules = {
     'never break (the|a|your)',
     'without giving up (on|your)',
     "(sold|were|was|all|they're|usually) gone (in|within|after)",
+    'drop …off (in|within|after)',
   ],
 };

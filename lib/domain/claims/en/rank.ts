@@ -20,6 +20,11 @@ export const rank: CategoryRules = {
     '(the )?«most» (trusted|recommended|awarded|experienced|advanced|reliable)',
     `(the )?«most» (popular|loved) …${IN_MARKET}`,
     '«voted|ranked|rated|named» (the )?(best|top|first)',
+    '(original|one) and «only»',
+    'the «only» ([a-z]{2,12} ){1,4}(here|nearby|locally|licensed|certified|for miles)',
+    'the «only» (ones?|people|team) (who|that|to|in)',
+    '(the |a )«first» to (offer|bring|introduce|use|launch)',
+    '«nobody|no» (one )?else (offers|has|can|sells|does)',
   ],
   exceptions: [
     '(tip|step|rule|reason|mistake|myth|lesson|question|part|item|option|order|room|unit|suite|issue|episode|day|week|fact|track|gate|bus|route|table|chapter|photo|symphony|platform|size|studio|bay|stall|at|lane|court|idea|sign|secret) (#1|no\\.? 1|no\\.1|number (one|1))',
@@ -30,5 +35,6 @@ export const rank: CategoryRules = {
     'first (time|day|week|visit|snow|frost|thing|year|job|trip|weekend|[a-z]{3,6}day)',
     '(only|first) (open|available|deliver|ship|valid|sold|in|a|\\d)',
     '(at|to) (#1|no\\. 1|no\\.1|number (one|1)) [a-z]{3,12} (street|road|lane|avenue|square)',
+    '(#1|no\\. 1|number (one|1)) (bus|train|tram|route|platform|comb|brush|pencil)',
   ],
 };

@@ -17,6 +17,12 @@ export const superlative: CategoryRules = {
     `the «ultimate» (in [a-z]{3,12}|${OFFERING}|solution|[a-z]{3,12} (solution|experience|treatment))`,
     `the «most» (delicious|effective|powerful|luxurious|skilled|talented|beautiful|comfortable) …(${IN_MARKET}|${OFFERING}|${BUSINESS})`,
     '«nothing|nobody|none» (else )?(compares|comes close)',
+    '(hands down|by far|easily|undoubtedly|officially|truly|without (a )?doubt|deserve|nothing but|home of|serve|make|bake|offer|have|use|sell|brew|provide|deliver)s?,? the (very |absolute )?«best|greatest|tastiest|freshest»( [a-z]{3,12})?',
+    '(without|has no) «equal|rival|parallel»',
+    '«beyond» compare',
+    "(doesn't|does not) get (any )?«better» than (this|ours)",
+    '«top» (notch|tier|of the (line|range))',
+    '«state» of the art',
   ],
   exceptions: [
     '(our|my|your|their|his|her) (very )?best',
@@ -27,5 +33,7 @@ export const superlative: CategoryRules = {
     "(works?|grows?|looks?|tastes?|sleeps?|do|does|is|are|it's) best",
     'finest (setting|grind|grit|sandpaper|mesh|hour|sieve|side)',
     '(choose|choosing|find|finding|pick|picking) the best',
+    'make the best of',
+    'the best (of|in (people|you|everyone))(?! the best)',
   ],
 };

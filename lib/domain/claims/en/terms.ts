@@ -31,7 +31,7 @@ export const COMPETITOR: string = joinTerms(
   '(?:the |our |any |all |most |every )?(?:of (?:the|our) )?(?:competitors?|competition|rivals?)',
   `(?:(?:any|every|all|most|all the|the) )?other (?:[a-z]{2,12} )?${BUSINESS}`,
   `(?:the |any |most )?(?:big|leading|ordinary|high street|supermarket|chain|name) (?:name )?${BUSINESS}`,
-  'any other|any(?:one|body|where) else|every(?:one|body) else|the rest(?! of)|the others',
+  'any other|any(?:one|body|where) else|every(?:one|body) else|the rest(?! of)',
 );
 
 export const CONDITION: string = joinTerms(
@@ -40,6 +40,7 @@ export const CONDITION: string = joinTerms(
   'acne|eczema|psoriasis|rosacea|dermatitis|scars?|hair loss|baldness|dandruff|fungus',
   'arthritis|sciatica|pain|migraines?|headaches?|inflammation|osteoporosis|scoliosis',
   "anxiety|depression|insomnia|dementia|alzheimer's|adhd|autism|infertility|obesity",
+  '[a-z]{3,10}itis|gout|ptsd|pcos|vertigo|tinnitus|snoring|bloating|varicose veins|injuries',
   'ibs|constipation|reflux|ulcers?|hypertension|strokes|heart attacks?|cavities|decay',
   'blood pressure|blood sugar|cholesterol|cellulite|wrinkles|ag(?:e)?ing|hangovers?',
 );
@@ -47,6 +48,7 @@ export const CONDITION: string = joinTerms(
 export const OUTCOME: string = joinTerms(
   'results?|success|satisfaction|returns?|profits?|income|rent|yields?|savings?|growth',
   'weight loss|fat loss|pass|job|placement|admission|approval|sale|improvement|relief',
+  'place|offer|distinction|interview|leads|buyer|tenant|removal|delight',
   'grades?|scores?|rankings?|employment|fluency|outcomes?',
 );
 

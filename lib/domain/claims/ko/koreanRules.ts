@@ -15,11 +15,11 @@ const TRAILING_PARTICLE: string =
 
 export const koreanRules: LanguageRules = {
   separator: '\\x20?',
-  gap: '[^.!?\\n]{0,14}?',
+  gap: '[^.!?\\n]{0,16}?',
   wordStart: '[가-힣]{0,8}',
   // A noun ends before its particle; a verb stem takes its ending.
   wordEnd: `(?:(?<![없않지])(?=${TRAILING_PARTICLE})|[가-힣]{0,8})`,
-  disclaimerPrefixes: [],
+  disclaimerPrefixes: ['(어떤|어느) [가-힣]{1,4}도 (?=100|완전|절대|완벽)'],
   disclaimerSuffixes: [
     '[가-힣]{0,2}( [가-힣]{1,4}[은는이가])? (아니(?!면)|아닙|아닌|아님|아닐)',
     '(?<=지|지는|진|지도)[는도]? (않|못)',
@@ -28,6 +28,8 @@ export const koreanRules: LanguageRules = {
     '[은는이가]? ((하|드리)기[는가]? )?(어렵|어려워|어려운|불가능)',
     '[은는이가도] (없습|없어요|없다|없죠)',
     '(?<=[한는인]) [가-힣]{1,5}(은|는|이란|란) (세상에 )?(없습|없어요|없다|없죠)',
+    '[을를]? (기대하|바라|장담하|단정하)…(어렵|어려|않|마세요|안 [돼됩되]|무리|금물)',
+    '(?<=만) (보고|믿고|따지|찾|좇|쫓)',
     '(?<=는지|려면|도록|을까요?|나요)',
     '…(것은|건|뜻은|것이|게) (아니|아닙)',
     '…(?<=다고|라고|라곤|다곤)는? (말|장담|단정|약속|주장|광고|할|하|보)…(않|없|못|어렵|어려)',
