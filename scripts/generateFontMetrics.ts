@@ -1,7 +1,7 @@
 import {execFileSync} from 'node:child_process';
-import {writeFileSync} from 'node:fs';
+import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {openSync, type Font} from 'fontkit';
+import {create, type Font} from 'fontkit';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import {FONT_FAMILIES} from '../styles/tokens';
@@ -23,7 +23,7 @@ function openFont(fontFamily: string): Font {
     PROJECT_DIRECTORY,
     `assets/fonts/${fontFamily}.otf`,
   );
-  const font = openSync(fontPath);
+  const font = create(readFileSync(fontPath));
   if ('fonts' in font) {
     throw new Error(`Expected a single font in ${fontPath}, not a collection`);
   }

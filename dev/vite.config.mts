@@ -1,0 +1,22 @@
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+const previewDirectory = path.dirname(fileURLToPath(import.meta.url));
+const outputDirectory = path.resolve(previewDirectory, '../output');
+
+export default defineConfig({
+  root: previewDirectory,
+  cacheDir: path.join(outputDirectory, 'vite-cache'),
+  plugins: [rnw()],
+  clearScreen: false,
+  server: {host: 'localhost'},
+  preview: {host: 'localhost'},
+  build: {
+    outDir: path.join(outputDirectory, 'preview'),
+    emptyOutDir: true,
+    // The preview is served locally as one chunk.
+    chunkSizeWarningLimit: 5000,
+  },
+});
