@@ -1,0 +1,254 @@
+import noop from 'lodash/noop';
+import type {z} from 'zod';
+import {
+  contentSetSchema,
+  topicSchema,
+  type ContentSet,
+  type Topic,
+} from '../../types/model';
+import type {KeyValueStorage} from '../../types/services';
+import {createId} from '../domain/createId';
+import type {ProgressListener} from './batches';
+import {createRecordStore} from './createRecordStore';
+import type {SaveStatus} from './createWriteQueue';
+import {
+  SINGLETON_NAMES,
+  singletonsSchema,
+  type Dataset,
+  type SingletonName,
+  type Singletons,
+} from './dataset';
+import {
+  CONTENT_SET_PREFIX,
+  getContentSetKey,
+  getKeySuffixes,
+  getTopicKey,
+  RECOVERY_PREFIX,
+  TOPIC_PREFIX,
+} from './recordKeys';
+import {parseRecord, serializeRecords, type Entries} from './serialization';
+
+export interface LoadedSingletons {
+  singletons: Partial<Singletons>;
+  unreadableNames: SingletonName[];
+}
+
+export interface LoadedTopics {
+  topics: Topic[];
+  /** Ids of the topics that have a content set. */
+  contentTopicIds: string[];
+  /** The contentTopicIds whose topic record is corrupt or missing. */
+  orphanedTopicIds: string[];
+  hasUnreadableTopics: boolean;
+}
+
+/**
+ * Validated records on top of the record store. A load skips every key that
+ * was already loaded or written, so loading again after a failed read returns
+ * only what the caller lacks.
+ */
+export interface Database {
+  /** Rejects with NewerFormatError when a later release wrote the data. */
+  isFreshInstall(): Promise<boolean>;
+  loadSingletons(): Promise<LoadedSingletons>;
+  loadTopics(): Promise<LoadedTopics>;
+  /** Omits absent and corrupt content sets. Rejects if one is unreadable. */
+  readContentSets(
+    topicIds: string[],
+    onProgress?: ProgressListener,
+  ): Promise<ContentSet[]>;
+  readRecoveredValues(): Promise<Dataset['recoveredValues']>;
+  /** Writes all records in one transaction. */
+  saveRecords(records: Partial<Dataset>): void;
+  saveRecordsDebounced(records: Partial<Dataset>): void;
+  /** Removes a topic and its content set in one transaction. */
+  removeTopic(topicId: string): void;
+  flushWrites(): Promise<void>;
+  /** Replaces all data, or rejects and changes nothing. */
+  replaceDataset(
+    dataset: Dataset,
+    onProgress?: ProgressListener,
+  ): Promise<void>;
+  detachDataset(): Promise<void>;
+  removeStaleDatasets(): Promise<void>;
+}
+
+interface DatabaseListeners {
+  onSaveStatusChange(status: SaveStatus): void;
+  onCorruptRecord(): void;
+}
+
+export function createDatabase(
+  storage: KeyValueStorage,
+  listeners: DatabaseListeners = {
+    onSaveStatusChange: noop,
+    onCorruptRecord: noop,
+  },
+): Database {
+  const recordStore = createRecordStore(storage, listeners.onSaveStatusChange);
+  const {writeQueue} = recordStore;
+  const knownKeys = new Set<string>();
+
+  function serializeKnownRecords(records: Partial<Dataset>): Entries {
+    const entries = serializeRecords(records);
+    Object.keys(entries).forEach(key => knownKeys.add(key));
+    return entries;
+  }
+
+  function saveRecords(records: Partial<Dataset>): void {
+    writeQueue.enqueue({type: 'set', entries: serializeKnownRecords(records)});
+  }
+
+  /** Moves a corrupt value to a recovery key and returns undefined for it. */
+  function parseOrQuarantine<Value>(
+    key: string,
+    rawValue: string,
+    schema: z.ZodType<Value>,
+  ): Value | undefined {
+    const value = parseRecord(rawValue, schema);
+    // A known key already has a newer value or a quarantine in the queue.
+    if (value === undefined && !knownKeys.has(key)) {
+      saveRecords({recoveredValues: [{id: `${createId()}/${key}`, rawValue}]});
+      writeQueue.enqueue({type: 'remove', keys: [key]});
+      knownKeys.add(key);
+      listeners.onCorruptRecord();
+    }
+    return value;
+  }
+
+  async function loadUnknownRecords<Value>(
+    keys: string[],
+    getSchema: (key: string) => z.ZodType<Value>,
+  ): Promise<{values: Map<string, Value>; failedKeys: string[]}> {
+    const {rawValues, failedKeys} = await recordStore.readValues(
+      keys.filter(key => !knownKeys.has(key)),
+    );
+    const values = new Map<string, Value>();
+    rawValues.forEach((rawValue, key) => {
+      const value = parseOrQuarantine(key, rawValue, getSchema(key));
+      if (value !== undefined) {
+        values.set(key, value);
+      }
+      knownKeys.add(key);
+    });
+    return {values, failedKeys};
+  }
+
+  async function readRequiredValues(
+    keys: string[],
+    onProgress?: ProgressListener,
+  ): Promise<[key: string, rawValue: string][]> {
+    const {rawValues, failedKeys} = await recordStore.readValues(
+      keys,
+      onProgress,
+    );
+    if (failedKeys.length > 0) {
+      throw new Error(
+        `Failed to read ${failedKeys.length} keys, including ${failedKeys[0]}`,
+      );
+    }
+    return [...rawValues];
+  }
+
+  return {
+    async isFreshInstall() {
+      return (await recordStore.getPointer()).status === 'absent';
+    },
+
+    async loadSingletons() {
+      const {values, failedKeys} = await loadUnknownRecords<unknown>(
+        SINGLETON_NAMES,
+        name => singletonsSchema.shape[name as SingletonName],
+      );
+      const unreadableNames = SINGLETON_NAMES.filter(name =>
+        failedKeys.includes(name),
+      );
+      // An absent key is known too: a later failed read must not lock it.
+      SINGLETON_NAMES.filter(name => !failedKeys.includes(name)).forEach(name =>
+        knownKeys.add(name),
+      );
+      return {singletons: Object.fromEntries(values), unreadableNames};
+    },
+
+    async loadTopics() {
+      const keys = (await recordStore.getKeys()).filter(
+        key => !knownKeys.has(key),
+      );
+      const contentTopicIds = getKeySuffixes(keys, CONTENT_SET_PREFIX);
+      const newContentTopicIds = contentTopicIds.filter(
+        topicId => !knownKeys.has(getTopicKey(topicId)),
+      );
+      const {values, failedKeys} = await loadUnknownRecords(
+        keys.filter(key => key.startsWith(TOPIC_PREFIX)),
+        () => topicSchema,
+      );
+      const failedKeySet = new Set(failedKeys);
+      return {
+        topics: [...values.values()],
+        contentTopicIds: newContentTopicIds,
+        orphanedTopicIds: newContentTopicIds.filter(topicId => {
+          const topicKey = getTopicKey(topicId);
+          return !values.has(topicKey) && !failedKeySet.has(topicKey);
+        }),
+        hasUnreadableTopics: failedKeys.length > 0,
+      };
+    },
+
+    async readContentSets(topicIds, onProgress) {
+      const rawValues = await readRequiredValues(
+        topicIds.map(getContentSetKey),
+        onProgress,
+      );
+      return rawValues.flatMap(
+        ([key, rawValue]) =>
+          parseOrQuarantine(key, rawValue, contentSetSchema) ?? [],
+      );
+    },
+
+    async readRecoveredValues() {
+      await writeQueue.flush();
+      const keys = await recordStore.getKeys();
+      const rawValues = await readRequiredValues(
+        keys.filter(key => key.startsWith(RECOVERY_PREFIX)),
+      );
+      return rawValues.map(([key, rawValue]) => ({
+        id: key.slice(RECOVERY_PREFIX.length),
+        rawValue,
+      }));
+    },
+
+    saveRecords,
+
+    saveRecordsDebounced(records) {
+      writeQueue.enqueueDebounced({
+        type: 'set',
+        entries: serializeKnownRecords(records),
+      });
+    },
+
+    removeTopic(topicId) {
+      writeQueue.enqueue({
+        type: 'remove',
+        keys: [getTopicKey(topicId), getContentSetKey(topicId)],
+      });
+    },
+
+    flushWrites: writeQueue.flush,
+
+    async replaceDataset({settings, ...records}, onProgress) {
+      await recordStore.switchDataset(
+        serializeRecords(records),
+        serializeRecords({settings}),
+        onProgress,
+      );
+      knownKeys.clear();
+    },
+
+    async detachDataset() {
+      await recordStore.detachDataset();
+      knownKeys.clear();
+    },
+
+    removeStaleDatasets: recordStore.removeStaleDatasets,
+  };
+}
