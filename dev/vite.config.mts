@@ -8,7 +8,9 @@ const outputDirectory = path.resolve(previewDirectory, '../output');
 
 export default defineConfig({
   root: previewDirectory,
-  cacheDir: path.join(outputDirectory, 'vite-cache'),
+  // The plugin's CommonJS transform corrupts pre-bundled dependencies unless
+  // their path contains node_modules.
+  cacheDir: path.join(outputDirectory, 'node_modules/.vite'),
   plugins: [rnw()],
   clearScreen: false,
   server: {host: 'localhost'},
