@@ -85,7 +85,7 @@ function normalizeName(label: string): string {
   return label
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\s_#:.-]/g, '');
+    .replace(/[\s*_#:.-]/g, '');
 }
 
 function getSectionId(name: string): SectionId | null {

@@ -9,13 +9,13 @@ const LINK_DESTINATION = /^(?:https?:\/\/|mailto:|tel:|[a-z][\w-]*\.[a-z]{2})/i;
 const AUTOLINK = /<(https?:\/\/[^\s<>]+)>/g;
 const URL_AFFIXES = /^(?:https?:\/\/|mailto:|tel:)|\/$/g;
 
-const ESCAPE = /\\([!-/:-@[-`{-~])/g;
+const ESCAPE = /\\[!-/:-@[-`{-~]/g;
 const CODE_SPAN = /`{1,3}[^`]+`{1,3}/;
 /** URLs, handles and hashtags, whose underscores are never emphasis. */
 const VERBATIM_WORD = /https?:\/\/[^\s*`]*[^\s*`_~]|[@#][\w.가-힣]+/;
 const DELIMITER_RUN = /\*+|_+|~+/;
 const TOKEN = new RegExp(
-  `(${[/\\[!-/:-@[-`{-~]/, CODE_SPAN, VERBATIM_WORD, DELIMITER_RUN]
+  `(${[ESCAPE, CODE_SPAN, VERBATIM_WORD, DELIMITER_RUN]
     .map(pattern => pattern.source)
     .join('|')})`,
 );
@@ -30,7 +30,9 @@ const DELIMITERS_BY_RUN = new Map<string, string[]>([
   ['___', ['__', '_']],
   ['~~', ['~~']],
 ]);
-const WORD_BOUNDARY = /^$|[\s([{"'“‘「『【［*_~:：,/—]/;
+/** Whitespace, opening punctuation, another delimiter or the end of an emoji. */
+const WORD_BOUNDARY =
+  /^$|[([{"'“‘「『【［*_~:：,/—\u2190-\u2BFF\uDC00-\uDFFF]|\uFE0F/;
 const ASCII_WORD_CHARACTER = /[a-z\d]/i;
 const DIGIT = /\d/;
 const HANGUL_SYLLABLE = /[가-힣]/;
@@ -40,7 +42,9 @@ const HONORIFIC = /[님씨]/;
 export function convertInlineMarkdown(line: string): string {
   const linkedText = line.replace(LINK, formatLink).replace(AUTOLINK, '$1');
   const tokens = removeEmphasis(linkedText.split(TOKEN).filter(Boolean));
-  return decodeHtmlEntities(tokens.map(unwrapToken).join('')).normalize('NFC');
+  return decodeHtmlEntities(tokens.map(unwrapToken).join(''))
+    .normalize('NFC')
+    .trim();
 }
 
 function formatLink(link: string, label: string, url: string): string {
@@ -73,10 +77,9 @@ function removeEmphasis(tokens: string[]): string[] {
         openerIndexes.delete(delimiter);
         continue;
       }
-      if (
-        canOpen(delimiter, before, after) ||
-        (index === 0 && token === '**')
-      ) {
+      // At the start of a line, `** text **` is padded bold, not arithmetic.
+      const isLeadingBold = index === 0 && token === '**';
+      if (isLeadingBold || canOpen(delimiter, before, after)) {
         openerIndexes.set(delimiter, outputTokens.length);
       }
       outputTokens.push(delimiter);
@@ -87,7 +90,7 @@ function removeEmphasis(tokens: string[]): string[] {
 
 /** before and after are the adjacent characters, empty for whitespace. */
 function canOpen(delimiter: string, before: string, after: string): boolean {
-  if (after === '') {
+  if (after === '' || after === ']') {
     return false;
   }
   if (delimiter === '**') {
@@ -108,5 +111,5 @@ function canClose(delimiter: string, before: string, after: string): boolean {
 function unwrapToken(token: string): string {
   return token.startsWith('`') && CODE_SPAN.test(token)
     ? token.replace(/`/g, '')
-    : token.replace(ESCAPE, '$1');
+    : token.replace(ESCAPE, sequence => sequence.slice(1));
 }

@@ -10,9 +10,9 @@ export type MarkdownLine =
 export const BULLET_PREFIX = '• ';
 
 // The lookahead keeps `>_<`, `>= 3` and `>30`.
-const BLOCKQUOTE_MARK = /^>[>\s]*(?![>=\d]|[_.]<)|^>\s+/;
+const BLOCKQUOTE_MARK = /^>[>\s]*(?![>=\d]|[_.]<)/;
 const FENCE = /^(?:`{3,} ?(?:[a-z][^`]*)?|~{3,}[a-z]*|:::(?:[a-z].*)?)$/i;
-const RULE = /^(?:[-*_=—─━═] *){3}[-*_=—─━═ ]*$|^⸻$/;
+const RULE = /^(?: *[-*_=—─━═]){3}[-*_=—─━═ ]*$|^⸻$/;
 const TABLE_DIVIDER = /^(?=.*\|)(?=.*-)[-|: ]+$/;
 const TABLE_CELL_SEPARATOR = /(?<!\\)\|/;
 const HEADING_MARK = /^#{1,6}(?:\s+|$|(?=\*\*|\\?\[))/;
@@ -75,5 +75,5 @@ function parseLine(line: string, nextLine: string): MarkdownLine {
 function convertText(text: string): string {
   return convertInlineMarkdown(
     removeHeadingMarks(text).replace(HARD_BREAK, ''),
-  ).trim();
+  );
 }

@@ -60,23 +60,24 @@ function splitSections(answerText: string): {
     if (marker?.kind === 'end') {
       return {sections, hasEnd: true};
     }
-    if (marker?.kind === 'closingTag') {
-      section = null;
-    }
     if (marker?.kind === 'section') {
       section = {sectionId: marker.sectionId, lines: []};
       sections.push(section);
     }
     const lineText = marker?.kind === 'section' ? marker.firstLine : text;
     const trailing = splitTrailingMarker(lineText);
-    // A sentence that ends in "[END]" must not discard the sections after it.
-    if (trailing.marker?.kind === 'end' && index >= lastSectionIndex) {
+    if (marker?.kind === 'closingTag') {
+      section = null;
+    } else if (trailing.marker?.kind === 'closingTag') {
+      section?.lines.push(trailing.text);
+      section = null;
+    } else if (trailing.marker && index >= lastSectionIndex) {
+      // Elsewhere, a sentence that ends in "[END]" would discard later sections.
       section?.lines.push(trailing.text);
       return {sections, hasEnd: true};
+    } else {
+      section?.lines.push(lineText);
     }
-    section?.lines.push(
-      trailing.marker?.kind === 'closingTag' ? trailing.text : lineText,
-    );
   }
   return {sections, hasEnd: false};
 }
