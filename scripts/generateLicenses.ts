@@ -58,7 +58,8 @@ function createPackageEntry(packageDirectory: string): LicenseEntry {
     `Copyright ${authorName || `the ${name} authors`}`;
   return {
     name,
-    license,
+    // Of alternatives such as "(MIT OR GPL-2.0)", the app takes the first.
+    license: license.replace(/^\((\S+) OR .*\)$/, '$1'),
     copyright: copyright.replace(/\s*(<.*?>|\(?https?:\S+)/g, '').trim(),
   };
 }
@@ -70,8 +71,8 @@ function getLicenseText(licenseId: string): string {
   }
   return (
     license.licenseText
-      // Each entry has its own copyright line in place of the placeholder.
-      .replace(/^Copyright .*<year>.*\n+/im, '')
+      // Each entry has its own copyright line in place of the sample lines.
+      .replace(/^Copyright \(c\) .*\n+/gim, '')
       // Hard line wraps would break again at the width of a phone.
       .replace(/(?<=\S) *\n(?=\S)/g, ' ')
       .trim()
