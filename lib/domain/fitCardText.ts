@@ -33,6 +33,8 @@ interface ShrinkStep {
 /** Leaves room for kerning and for rounding in the platform's text engine. */
 const USABLE_WIDTH_RATIO = 0.98;
 const TITLE_FONT_SIZE_STEP = 4;
+/** Height kept free while the fonts can still shrink, so text does not crowd the footer. */
+const PREFERRED_FREE_HEIGHT = 80;
 
 const LAST_SHRINK_STEP: ShrinkStep = {fontRatio: 1, spacingRatio: 1};
 const SHRINK_STEPS: ShrinkStep[] = [
@@ -129,8 +131,9 @@ export function fitCardText(
 ): FittedText[] {
   for (const step of SHRINK_STEPS) {
     const blocks = wrapSources(sources, step, maxHeight);
+    const freeHeight = step.fontRatio < 1 ? PREFERRED_FREE_HEIGHT : 0;
     if (
-      getTotalHeight(blocks) <= maxHeight &&
+      getTotalHeight(blocks) + freeHeight <= maxHeight &&
       blocks.every(block => coversText(block.text, block.lines))
     ) {
       return blocks;

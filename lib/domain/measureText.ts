@@ -79,8 +79,14 @@ export function measureText(
     // The slice may have ended inside the last grapheme.
     graphemes.pop();
   }
-  const widths = graphemes.map(grapheme =>
-    grapheme === '\n' ? 0 : getGraphemeWidth(grapheme, fontWeight),
-  );
+  const widthsByGrapheme = new Map<string, number>([['\n', 0]]);
+  const widths = graphemes.map(grapheme => {
+    let width = widthsByGrapheme.get(grapheme);
+    if (width === undefined) {
+      width = getGraphemeWidth(grapheme, fontWeight);
+      widthsByGrapheme.set(grapheme, width);
+    }
+    return width;
+  });
   return {graphemes, widths, fontWeight, isClipped};
 }
