@@ -18,7 +18,8 @@ export default defineConfig({
   build: {
     outDir: path.join(outputDirectory, 'preview'),
     emptyOutDir: true,
-    // The preview is served locally as one chunk.
+    // A lazily loaded chunk would make image capture fail offline.
+    rolldownOptions: {output: {codeSplitting: false}},
     chunkSizeWarningLimit: 5000,
   },
 });
