@@ -52,6 +52,13 @@ function isInRange(code: number, base: number, count: number): boolean {
 }
 
 function foldCharacter(character: string): string {
+  // Most characters end here, which skips the slower table lookup.
+  if (
+    (character >= '가' && character <= '힣') ||
+    (character >= 'a' && character <= 'z')
+  ) {
+    return character;
+  }
   if (character >= '！' && character <= '～') {
     return foldCharacter(
       String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),

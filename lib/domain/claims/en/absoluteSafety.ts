@@ -18,6 +18,10 @@ export const absoluteSafety: CategoryRules = {
     'no (risk|chance|danger) «of|to» (harm|damage|infection|burns?|your (health|skin|hair|pets))',
     '«safe» (enough )?(to (eat|drink|lick|swallow)|(during|in) pregnancy|(for|around) (kids|children|pets|the whole family))',
     '«nothing» (can|will) go wrong',
+    "(with|there is|there's|causes?|and) no «damage|danger|risk|risks|harm|breakage»(?! (in |of (rain|frost)))",
+    "(never|won't|will not|doesn't|does not) (causes?|triggers?|leaves?) (any |a )?«breakouts|reaction|allergies|pain|scars|marks|burns|rash|sensitivity»s?",
+    "(never|won't|will not) «sting|burn|clog|hurts|irritates|damages|harms»s?",
+    '«non» (irritating|damaging|addictive|allergenic)',
   ],
   exceptions: [
     "(won't|doesn't|does not|never|can't) hurts? to",
@@ -28,5 +32,6 @@ export const absoluteSafety: CategoryRules = {
     '(looks?|seems?|sounds?) harmless',
     'safest (way|route|option is|thing|bet|to)',
     '(not|never) (to )?damage the',
+    'harmless (prank|joke|fun|question|habit|mistake)',
   ],
 };

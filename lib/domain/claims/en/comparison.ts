@@ -8,7 +8,7 @@ export const comparison: CategoryRules = {
     `«outperform|outlast|outshine|outclass|beat»s? ${COMPETITOR}`,
     `«superior» to (${COMPETITOR}|any|all|other)`,
     `«compared» (to|with) ${COMPETITOR}`,
-    `(twice|three times|\\d{1,2}x|\\d{1,2} times|half) (as|the) [a-z]{3,12} «as|of» ${COMPETITOR}`,
+    `(twice|three times|ten times|double|\\d{1,2}x|\\d{1,2} times|half|a fraction of) (as|the) [a-z]{3,12} «as|of» ${COMPETITOR}`,
     '«ahead» of (the|our) (competition|competitors|rest)',
     '(nobody|no one) «does|makes|cleans|knows» …better',
     `no «other» ([a-z]{2,12} )?${BUSINESS} (can|comes|offers|does|matches|has|gives)`,
@@ -19,6 +19,9 @@ export const comparison: CategoryRules = {
     'no «other» ([a-z]{2,12} ){1,2}(gets|can|will|does|comes|makes|delivers)',
     '«head» and shoulders above',
     `«put|leave»s? (${COMPETITOR}) (to shame|behind|in the dust)`,
+    `${COMPETITOR} (just |simply )?(don't|can't|cannot|do not|won't|never) (even )?«come|compare|match|compete|keep|touch»( close| up)?`,
+    "(where|when|what) (others|other [a-z]{3,12}) «fail|can't|give|won't»(ed| up)?",
+    `(sets?|puts?) us «apart|ahead|above» (from|of) ${COMPETITOR}`,
   ],
   exceptions: [
     '(than|unlike) (any )?other (days?|times?|months?|weeks?|years?|seasons?|mornings?)',
@@ -26,6 +29,6 @@ export const comparison: CategoryRules = {
     '(earlier|later|smaller|rather|other) than',
     'than the (rest|others) (of|in the (batch|tray|box))',
     "(some|while|and|but) others (can't|cannot|don't|won't)",
-    'some …[a-z]{1,10}, others',
+    'some …[a-z]{1,10}, others (do|ca|wo)',
   ],
 };

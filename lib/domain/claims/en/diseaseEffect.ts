@@ -32,6 +32,12 @@ export const diseaseEffect: CategoryRules = {
     `«alleviat|cur|tackl|target|defeat|conquer|zap|calm|improv|control|manag|destroy|attack|slow|correct|resolv|dissolv»(e|s|es|ed|ing)? …${CONDITION}`,
     `${CONDITION} «relief|prevention|killer|fighter»`,
     '(better than|replaces?|throw away|instead of|come off|ditch) (your |the )?«medication|medicine|pills|painkillers|antibiotics|inhaler»',
+    `«bring|knock|wipe|drive|chase|melt|take|flush|stamp|stav|fend|see»(e|s|es|ing)? (down|out|away|off) …${CONDITION}`,
+    `«never» (catch|get|suffer|have) …${CONDITION}`,
+    `${CONDITION} …«cured|healed|cleared|reversed|eliminated|banished»`,
+    `(free|relief|protection|recover|recovery) «from|against» …${CONDITION}`,
+    `«answer|solution|secret» (to|for) …${CONDITION}`,
+    `«make|makes|made» …${CONDITION} (go away|a thing of the past|better)`,
   ],
   exceptions: [
     '(digital|phone|social media|screen|wardrobe) detox',
@@ -44,5 +50,6 @@ export const diseaseEffect: CategoryRules = {
     'miracle (on|that)',
     '(how|ways?|tips?) to (treat|manage|prevent|ease|control|reduce)',
     '(ask|consult|see) (a|your) (gp|doctor|dentist|pharmacist) …(treat|manag|control|prevent)',
+    'remove the pain',
   ],
 };

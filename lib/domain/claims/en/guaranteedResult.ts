@@ -36,6 +36,12 @@ export const guaranteedResult: CategoryRules = {
     '(we|it) «never» (fail|miss|lose)',
     '«always» (get|gets|deliver|delivers) results',
     'no «way» (you can|to) (fail|lose)',
+    '«100%» [a-z]{3,12} (rate|record)',
+    '«100%» of (our |the )?(students|clients|patients|learners|members|graduates|users) (pass|get|see|lose|succeed|find|improve)',
+    '(we|i) «promise» (results|success|a (pass|sale|job)|to (get|double|sell|fix|cure))',
+    '«assured|certain|definite» (results|success|returns|profits?|income)',
+    '«impossible» to (fail|lose)',
+    '(fix|repair|remove|solve|sell|recover|unblock)s? «any|every» (stain|problem|fault|leak|phone|home|drain|file|blockage)',
   ],
   exceptions: [
     'guarantee[ds]? (for|against|by|under|until|period|card|covers?|applies|lasts)',

@@ -28,6 +28,10 @@ export const permanentOrInstant: CategoryRules = {
     '«once» and for all',
     '«zero|no» (effort|work) (needed|required)',
     '«perfect»(ly)? (restored|repaired|straight teeth|white teeth|the first time)',
+    `(speak|fluently|learn|sculpt|tone|cure|heal|erase|firm|flat|smooth|clear|pain free|ripped|straight|reverse|beach body|transformation|difference)[a-z]{0,3} …«in|within» (just |only |under |as little as )${SHORT_PERIOD}`,
+    `(speak|fluently|cured?|healed|erased?|pain free|ripped|flat stomach|beach body) …«in|within» ${SHORT_PERIOD}`,
+    '«work»s? (in|within) (seconds|minutes)',
+    '(smooth|white|slim|clean|free|young|straight|fixed|solved|hairless) «forever|permanently»',
   ],
   exceptions: [
     'semi permanent',
@@ -39,5 +43,6 @@ export const permanentOrInstant: CategoryRules = {
     'without giving up (on|your)',
     "(sold|were|was|all|they're|usually) gone (in|within|after)",
     'drop …off (in|within|after)',
+    'results (are|will be) [a-z]{3,10} (in|within)',
   ],
 };

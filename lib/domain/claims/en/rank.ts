@@ -25,6 +25,9 @@ export const rank: CategoryRules = {
     'the «only» (ones?|people|team) (who|that|to|in)',
     '(the |a )«first» to (offer|bring|introduce|use|launch)',
     '«nobody|no» (one )?else (offers|has|can|sells|does)',
+    '(the )?«lightest|thinnest|smallest|quietest|longest|newest» …(in|on) the (world|country|market|industry|planet)',
+    `«unique|exclusive» (in|to) (the )?${MARKET}`,
+    '«pioneer|inventor|originator»s? of',
   ],
   exceptions: [
     '(tip|step|rule|reason|mistake|myth|lesson|question|part|item|option|order|room|unit|suite|issue|episode|day|week|fact|track|gate|bus|route|table|chapter|photo|symphony|platform|size|studio|bay|stall|at|lane|court|idea|sign|secret) (#1|no\\.? 1|no\\.1|number (one|1))',
@@ -33,7 +36,7 @@ export const rank: CategoryRules = {
     '(my|your|his|her|their) (first|only|biggest)',
     'our first',
     'first (time|day|week|visit|snow|frost|thing|year|job|trip|weekend|[a-z]{3,6}day)',
-    '(only|first) (open|available|deliver|ship|valid|sold|in|a|\\d)',
+    'only (open|available|delivers?|ships?|valid|sold|in|a|\\d{1,4})(?![a-z])',
     '(at|to) (#1|no\\. 1|no\\.1|number (one|1)) [a-z]{3,12} (street|road|lane|avenue|square)',
     '(#1|no\\. 1|number (one|1)) (bus|train|tram|route|platform|comb|brush|pencil)',
   ],

@@ -23,6 +23,12 @@ export const superlative: CategoryRules = {
     "(doesn't|does not) get (any )?«better» than (this|ours)",
     '«top» (notch|tier|of the (line|range))',
     '«state» of the art',
+    `the «smoothest|softest|crispiest|juiciest|creamiest|fluffiest|richest|strongest|lightest|purest|healthiest|sharpest|comfiest|quickest» …${IN_MARKET}`,
+    `the «most» [a-z]{4,14} …${IN_MARKET}`,
+    '(the )?«highest|best|top|ultimate» (possible )?(standards?|grade|level of|calibre|caliber)',
+    "(there's|there is|you'll find) (no|nowhere|nobody|no one) «better|finer»(?! (time|way|day|feeling|moment|excuse|reason|month|season))",
+    '(nobody|no one|none) (is |are )?«better|finer»',
+    '«best» [a-z]{3,12}( [a-z]{3,12})? ever',
   ],
   exceptions: [
     '(our|my|your|their|his|her) (very )?best',
@@ -35,5 +41,8 @@ export const superlative: CategoryRules = {
     '(choose|choosing|find|finding|pick|picking) the best',
     'make the best of',
     'the best (of|in (people|you|everyone))(?! the best)',
+    '(regulars|neighbou?rs|clients|people|kids|dogs|weekends|sundays|fridays) are the best',
+    'nothing compares to (a|an|the)(?![a-z])',
+    '(best|greatest|hottest|coldest|wettest|busiest|longest|hardest|worst|latest) (day|week|month|year|summer|winter|news|birthday|night|weekend|time)',
   ],
 };

@@ -10,8 +10,8 @@ export const MARKET: string = joinTerms(
 
 export const IN_MARKET: string = joinTerms(
   `(?:in|on|across) (?:the |this |our |all of )?(?:whole |entire )?${MARKET}`,
-  'around(?! (?:the|\\d|noon|lunch))|anywhere|on earth|nationwide|for miles|ever made',
-  "money can buy|you(?:'ll| will| can)(?: ever)? (?:find|taste|have|eat|get|try)|of its kind",
+  'ever(?=[.!]|$)|around(?! (?:the|\\d|noon|lunch))|anywhere|on earth|nationwide|for miles|ever made',
+  "money can buy|you(?:'ll| will| can)(?: ever)? (?:find|taste|have|eat|get|try|see|own|wear|meet|use|buy|experience)|of its kind",
 );
 
 export const BUSINESS: string = joinTerms(
@@ -31,6 +31,8 @@ export const COMPETITOR: string = joinTerms(
   '(?:the |our |any |all |most |every )?(?:of (?:the|our) )?(?:competitors?|competition|rivals?)',
   `(?:(?:any|every|all|most|all the|the) )?other (?:[a-z]{2,12} )?${BUSINESS}`,
   `(?:the |any |most )?(?:big|leading|ordinary|high street|supermarket|chain|name) (?:name )?${BUSINESS}`,
+  '(?:your|the) (?:average|typical|usual) [a-z]{3,12}|(?:chain|supermarket|ordinary|rival|competing) [a-z]{3,12}',
+  'other (?!day|time|week|month|year|season|thing|people|morning|way|type|kind|colou?r|size)[a-z]{3,12}s',
   'any other|any(?:one|body|where) else|every(?:one|body) else|the rest(?! of)',
 );
 
@@ -40,6 +42,7 @@ export const CONDITION: string = joinTerms(
   'acne|eczema|psoriasis|rosacea|dermatitis|scars?|hair loss|baldness|dandruff|fungus',
   'arthritis|sciatica|pain|migraines?|headaches?|inflammation|osteoporosis|scoliosis',
   "anxiety|depression|insomnia|dementia|alzheimer's|adhd|autism|infertility|obesity",
+  'burns|rash(?:es)?|wounds?|warts|aches|cramps|breakouts|fatigue|ailments|symptoms',
   '[a-z]{3,10}itis|gout|ptsd|pcos|vertigo|tinnitus|snoring|bloating|varicose veins|injuries',
   'ibs|constipation|reflux|ulcers?|hypertension|strokes|heart attacks?|cavities|decay',
   'blood pressure|blood sugar|cholesterol|cellulite|wrinkles|ag(?:e)?ing|hangovers?',

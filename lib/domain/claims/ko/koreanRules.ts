@@ -15,7 +15,7 @@ const TRAILING_PARTICLE: string =
 
 export const koreanRules: LanguageRules = {
   separator: '\\x20?',
-  gap: '[^.!?\\n]{0,16}?',
+  gap: '[^.!?\\n]{0,20}?',
   wordStart: '[가-힣]{0,8}',
   // A noun ends before its particle; a verb stem takes its ending.
   wordEnd: `(?:(?<![없않지])(?=${TRAILING_PARTICLE})|[가-힣]{0,8})`,
