@@ -22,6 +22,7 @@ export const absoluteSafety: CategoryRules = {
     "(never|won't|will not|doesn't|does not) (causes?|triggers?|leaves?) (any |a )?«breakouts|reaction|allergies|pain|scars|marks|burns|rash|sensitivity»s?",
     "(never|won't|will not) «sting|burn|clog|hurts|irritates|damages|harms»s?",
     '«non» (irritating|damaging|addictive|allergenic)',
+    '(no|zero|without( any)?) «risk» of (damage|harm|infection|burns?|breakage)',
   ],
   exceptions: [
     "(won't|doesn't|does not|never|can't) hurts? to",

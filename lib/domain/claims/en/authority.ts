@@ -18,6 +18,7 @@ export const authority: CategoryRules = {
     `\\d{1,2} «out» of \\d{1,3} (${EXPERT}|women|men|users|customers|people)`,
     '«certified|accredited|tested|verified» by …(labs?|laborator(y|ies)|universit(y|ies)|government|fda)',
     '«used|worn|chosen|trusted» (by|in) …(hospitals|clinics|olympi[a-z]{1,4}|athletes|stars|professionals)',
+    `(eight|nine) «out» of ten (${EXPERT}|women|men|users|customers|people)`,
   ],
   exceptions: [
     '(your|my|our|if a|if the|unless a|ask a|what the) (doctor|dentist|vet|physio|pharmacist|dermatologist|physician) (recommend|approve|agree)',

@@ -22,6 +22,8 @@ export const comparison: CategoryRules = {
     `${COMPETITOR} (just |simply )?(don't|can't|cannot|do not|won't|never) (even )?«come|compare|match|compete|keep|touch»( close| up)?`,
     "(where|when|what) (others|other [a-z]{3,12}) «fail|can't|give|won't»(ed| up)?",
     `(sets?|puts?) us «apart|ahead|above» (from|of) ${COMPETITOR}`,
+    '(better|cheaper|faster|fresher) «than» the (chains|supermarkets|big (names|guys|boys))',
+    '(better|longer|faster|stronger|cheaper|safer|more effective) «than» (all |any )?other [a-z]{3,12}',
   ],
   exceptions: [
     '(than|unlike) (any )?other (days?|times?|months?|weeks?|years?|seasons?|mornings?)',

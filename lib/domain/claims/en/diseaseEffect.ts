@@ -38,6 +38,7 @@ export const diseaseEffect: CategoryRules = {
     `(free|relief|protection|recover|recovery) «from|against» …${CONDITION}`,
     `«answer|solution|secret» (to|for) …${CONDITION}`,
     `«make|makes|made» …${CONDITION} (go away|a thing of the past|better)`,
+    `«keep|bring|get»s? …${CONDITION} (under control|in check|down)`,
   ],
   exceptions: [
     '(digital|phone|social media|screen|wardrobe) detox',
@@ -51,5 +52,6 @@ export const diseaseEffect: CategoryRules = {
     '(how|ways?|tips?) to (treat|manage|prevent|ease|control|reduce)',
     '(ask|consult|see) (a|your) (gp|doctor|dentist|pharmacist) …(treat|manag|control|prevent)',
     'remove the pain',
+    '(doctor|gp|dentist|vet|pharmacist|antibiotics) (can|will|may|should) (treat|cure|help)',
   ],
 };

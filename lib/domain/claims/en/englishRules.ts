@@ -21,6 +21,8 @@ export const englishRules: LanguageRules = {
     '(nobody|no one|nothing|no [a-z]{3,12}) (can|is|will) (ever |honestly |truly )?(promise |offer |be )?(an? |you )?',
     '(beware|wary|sceptical|skeptical|suspicious|careful) (of|about) …"?',
     '(don\'t|never) (believe|trust|fall for) …"?',
+    '(?<![a-z])(nothing|nobody|no one) (really |ever )?((gets|becomes|sees|loses) )?',
+    '(^|[.!?\\n])\\s?(is|are|does|can) (?=[^.!\\n]{0,60}\\?)…',
     'diagnose, (treat, )?(cure,? )?(or )?',
   ],
   disclaimerSuffixes: [

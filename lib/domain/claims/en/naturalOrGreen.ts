@@ -28,5 +28,6 @@ export const naturalOrGreen: CategoryRules = {
     '(completely|totally|perfectly|only|entirely|all) natural (to|for|light|that|reaction|part)',
     '(completely|totally|perfectly|fully|absolutely) (clean|green)',
     'no artificial (light|intelligence|grass|turf)',
+    "(is|it's|that's|feels?|are) (perfectly|only) natural",
   ],
 };

@@ -44,5 +44,6 @@ export const permanentOrInstant: CategoryRules = {
     "(sold|were|was|all|they're|usually) gone (in|within|after)",
     'drop …off (in|within|after)',
     'results (are|will be) [a-z]{3,10} (in|within)',
+    'results (come|arrive|go)s? (back|out|up) (in|within|after)',
   ],
 };

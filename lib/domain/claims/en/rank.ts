@@ -39,5 +39,6 @@ export const rank: CategoryRules = {
     'only (open|available|delivers?|ships?|valid|sold|in|a|\\d{1,4})(?![a-z])',
     '(at|to) (#1|no\\. 1|no\\.1|number (one|1)) [a-z]{3,12} (street|road|lane|avenue|square)',
     '(#1|no\\. 1|number (one|1)) (bus|train|tram|route|platform|comb|brush|pencil)',
+    "(was|were|am|i'm|not) the only (one|people)",
   ],
 };

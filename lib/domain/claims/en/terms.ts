@@ -19,6 +19,7 @@ export const BUSINESS: string = joinTerms(
   '(?:garage|agent|brand|provider|supplier|retailer|seller|dealer|florist|roaster)s?',
   '(?:plumber|cleaner|builder|installer|tutor|trainer|specialist|firm|chain|place)s?',
   '(?:baker|agenc|compan|academ)(?:y|ies)|practices?|pizzerias?|mechanics?|products?',
+  '(?:courier|tradesman|groomer|contractor|caterer|photographer|hotel|app|service|course)s?',
 );
 
 export const OFFERING: string = joinTerms(
@@ -32,7 +33,6 @@ export const COMPETITOR: string = joinTerms(
   `(?:(?:any|every|all|most|all the|the) )?other (?:[a-z]{2,12} )?${BUSINESS}`,
   `(?:the |any |most )?(?:big|leading|ordinary|high street|supermarket|chain|name) (?:name )?${BUSINESS}`,
   '(?:your|the) (?:average|typical|usual) [a-z]{3,12}|(?:chain|supermarket|ordinary|rival|competing) [a-z]{3,12}',
-  'other (?!day|time|week|month|year|season|thing|people|morning|way|type|kind|colou?r|size)[a-z]{3,12}s',
   'any other|any(?:one|body|where) else|every(?:one|body) else|the rest(?! of)',
 );
 

@@ -36,6 +36,7 @@ export const diseaseEffect: CategoryRules = {
     `(${CONDITION}|혈압|혈당)…만 한 게 «없어|없습|없죠»`,
     `(${CONDITION}|${BODY_FUNCTION})${PARTICLE}(확|싹|뚝|쑥쑥?) «줄어|내려|올라|잡아»`,
     `${BODY_FUNCTION}…«낮추|낮춰|낮춥|낮춘|내리는|내립|잡는|녹이|녹입|태우|태웁|강화|길러|끌어올|향상|개선|도움»`,
+    `${CONDITION}…«재생»(되|돼|됩|시켜|해)`,
   ],
   exceptions: [
     `${WORD_START}[가-힣]{1,3}기적`,
@@ -62,5 +63,6 @@ export const diseaseEffect: CategoryRules = {
     '(회복|진정)(될 때|되면|된 (뒤|후)|중| 기간)',
     `${CONDITION}…(주세요|주시면|하셔야|상담하|상의하)`,
     '(피로|숙취)…(풀|덜어|날려|씻어|잊)',
+    '(예방|치료)(이나|과|및|,| 또는)…(효과|목적|의약품)…(없|아니|아닙)',
   ],
 };
