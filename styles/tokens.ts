@@ -61,5 +61,45 @@ export const HERO_COLORS = {
   background: '#1d4ed8',
   shape: '#2f62e9',
   text: '#ffffff',
-  mutedText: '#dbeafe',
+  mutedText: '#eff6ff',
 } as const;
+
+export const DONE_HERO_COLORS = {
+  background: '#166534',
+  shape: '#1c7a40',
+  text: '#ffffff',
+  mutedText: '#dcfce7',
+} as const;
+
+export const TEXT_STYLES = {
+  title: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 26,
+    lineHeight: 35,
+    letterSpacing: -0.5,
+  },
+  headline: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 22,
+    lineHeight: 31,
+    letterSpacing: -0.4,
+  },
+  barTitle: {fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 24},
+  button: {fontFamily: FONT_FAMILIES.semiBold, fontSize: 16, lineHeight: 22},
+  editor: {fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 25},
+  body: {fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 22},
+  bodyStrong: {
+    fontFamily: FONT_FAMILIES.semiBold,
+    fontSize: 15,
+    lineHeight: 22,
+  },
+  caption: {fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 19},
+  captionStrong: {
+    fontFamily: FONT_FAMILIES.semiBold,
+    fontSize: 13,
+    lineHeight: 19,
+  },
+} as const;
+
+/** Font scale limit for text in bars and grids whose width is fixed. */
+export const COMPACT_FONT_SCALE_LIMIT = 1.3;

@@ -1,12 +1,17 @@
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {startOfDay} from 'date-fns/startOfDay';
+import {startOfWeek} from 'date-fns/startOfWeek';
 import range from 'lodash/range';
 import type {TopicGroups, UsedTopic} from './topics';
 import type {Topic} from '../../types/model';
 
 /** A local calendar day, as the timestamp of its first instant. */
 export type Day = number;
+
+export const DAYS_PER_WEEK = 7;
+
+export type DayStatus = 'done' | 'planned' | 'empty';
 
 export interface ScheduleEntry {
   day: Day;
@@ -19,6 +24,20 @@ export function getDay(date: Date | string | number): Day {
 
 export function offsetDay(day: Day, dayCount: number): Day {
   return getDay(addDays(day, dayCount));
+}
+
+/** Returns the days from Sunday to Saturday of the week that contains day. */
+export function getWeekDays(day: Day): Day[] {
+  const firstDay = getDay(startOfWeek(day));
+  return range(DAYS_PER_WEEK).map(dayCount => offsetDay(firstDay, dayCount));
+}
+
+export function getDayStatus(schedule: ScheduleEntry[], day: Day): DayStatus {
+  const entry = schedule.find(candidate => candidate.day === day);
+  if (!entry) {
+    return 'empty';
+  }
+  return entry.topic.status === 'used' ? 'done' : 'planned';
 }
 
 /** Returns the topics used from firstDay to lastDay inclusive, newest first. */

@@ -6,11 +6,15 @@ export interface LengthRange {
 }
 
 export const TEXT_LIMITS = {
+  businessName: {min: 0, max: 100},
+  industry: {min: 1, max: 100},
+  audience: {min: 0, max: 300},
   brandIntro: {min: 20, max: 1000},
   blockText: {min: 1, max: 300},
   topicTitle: {min: 2, max: 80},
   cardTitle: {min: 0, max: 30},
   cardBody: {min: 0, max: 120},
+  endingBlockText: {min: 0, max: 300},
   threadText: {min: 0, max: 500},
 } satisfies Record<string, LengthRange>;
 

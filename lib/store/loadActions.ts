@@ -1,0 +1,145 @@
+import noop from 'lodash/noop';
+import {createTopic, sortTopics} from '../domain/topics';
+import {createMutex} from '../storage/createMutex';
+import {SINGLETON_NAMES} from '../storage/dataset';
+import {NewerFormatError} from '../storage/datasetPointer';
+import type {ApiKeyActions} from './apiKeyActions';
+import type {DataPart} from './appState';
+import type {ReminderActions} from './reminderActions';
+import type {StoreContext} from './storeContext';
+
+export interface LoadActions {
+  /** Loads the data at launch, and the unreadable parts on each later call. */
+  loadData(): Promise<void>;
+}
+
+export function createLoadActions(
+  {store, database, services, i18n}: StoreContext,
+  {clearKeychain, syncApiKeyStatus}: ApiKeyActions,
+  {refreshReminder}: ReminderActions,
+): LoadActions {
+  const {getState, setState} = store;
+  const runExclusive = createMutex();
+
+  function needsLoad(parts: DataPart[]): boolean {
+    const {loadStatus, unreadableParts} = getState();
+    return (
+      loadStatus === 'loading' ||
+      parts.some(part => unreadableParts.includes(part))
+    );
+  }
+
+  function getUnreadableParts(
+    attemptedParts: DataPart[],
+    failedParts: DataPart[],
+  ): DataPart[] {
+    return [
+      ...getState().unreadableParts.filter(
+        part => !attemptedParts.includes(part),
+      ),
+      ...failedParts,
+    ];
+  }
+
+  async function loadSingletons(): Promise<void> {
+    const {singletons, unreadableNames} = await database.loadSingletons();
+    setState({
+      ...singletons,
+      unreadableParts: getUnreadableParts(SINGLETON_NAMES, unreadableNames),
+    });
+  }
+
+  async function loadTopics(): Promise<void> {
+    const {topics, contentTopicIds, orphanedTopicIds, hasUnreadableTopics} =
+      await database.loadTopics();
+    // A replacement topic keeps the content set of a corrupt topic reachable.
+    const replacementTopics = orphanedTopicIds.map(id => ({
+      ...createTopic(i18n.t('storage.recoveredTopicTitle'), 'manual'),
+      id,
+    }));
+    replacementTopics.forEach(topic => database.saveRecords({topics: [topic]}));
+    setState({
+      topics: sortTopics([
+        ...getState().topics,
+        ...topics,
+        ...replacementTopics,
+      ]),
+      contentTopicIds: new Set([
+        ...getState().contentTopicIds,
+        ...contentTopicIds,
+      ]),
+      unreadableParts: getUnreadableParts(
+        ['topics'],
+        hasUnreadableTopics ? ['topics'] : [],
+      ),
+    });
+  }
+
+  async function loadParts(
+    parts: DataPart[],
+    load: () => Promise<void>,
+  ): Promise<void> {
+    if (!needsLoad(parts)) {
+      return;
+    }
+    try {
+      await load();
+    } catch {
+      if (getState().loadStatus === 'loading') {
+        setState({unreadableParts: getUnreadableParts(parts, parts)});
+      }
+    }
+  }
+
+  async function loadStoredData(): Promise<void> {
+    let isFreshInstall = false;
+    try {
+      isFreshInstall = await database.isFreshInstall();
+    } catch (error) {
+      if (error instanceof NewerFormatError) {
+        setState({loadStatus: 'newerFormat'});
+        return;
+      }
+    }
+    await Promise.all([
+      loadParts(SINGLETON_NAMES, loadSingletons),
+      loadParts(['topics'], loadTopics),
+    ]);
+    setState({loadStatus: 'ready'});
+
+    await Promise.allSettled([
+      // iOS keeps the keychain entry of an uninstalled app.
+      isFreshInstall ? clearKeychain() : syncApiKeyStatus(),
+      refreshReminder(),
+      database.flushWrites(),
+    ]);
+  }
+
+  /** Removes what an earlier run left behind. The next launch retries a failure. */
+  async function removeLeftovers(): Promise<void> {
+    await Promise.allSettled([
+      services.files.clearCache(),
+      database.removeStaleDatasets(),
+    ]);
+  }
+
+  async function loadTrackingStatus(): Promise<void> {
+    setState({
+      isTrackingGranted: (await services.tracking.getStatus()) === 'granted',
+    });
+  }
+
+  return {
+    loadData: () =>
+      runExclusive(async () => {
+        const isLaunch = getState().loadStatus === 'loading';
+        await loadStoredData();
+        if (isLaunch && getState().loadStatus === 'ready') {
+          await Promise.all([
+            removeLeftovers(),
+            loadTrackingStatus().catch(noop),
+          ]);
+        }
+      }),
+  };
+}

@@ -1,0 +1,59 @@
+import type {Topic} from '../../types/model';
+import {getFirstOpenDay} from '../domain/schedule';
+import {groupTopics, type TopicGroups} from '../domain/topics';
+import type {AppState} from './appState';
+
+/**
+ * Caches a value per topics array. Selectors run on every keystroke, and must
+ * not scan the bank each time.
+ */
+function memoizeByTopics<Value>(
+  computeValue: (topics: Topic[]) => Value,
+): (topics: Topic[]) => Value {
+  const cache = new WeakMap<Topic[], Value>();
+  return topics => {
+    const value = cache.get(topics) ?? computeValue(topics);
+    cache.set(topics, value);
+    return value;
+  };
+}
+
+const getTopicGroups = memoizeByTopics(groupTopics);
+const getTopicsById = memoizeByTopics(
+  topics => new Map(topics.map(topic => [topic.id, topic])),
+);
+
+export function selectTopicGroups(state: AppState): TopicGroups {
+  return getTopicGroups(state.topics);
+}
+
+export function selectTopic(
+  state: AppState,
+  topicId: string,
+): Topic | undefined {
+  return getTopicsById(state.topics).get(topicId);
+}
+
+export function selectNextTopic(state: AppState): Topic | undefined {
+  return selectTopicGroups(state).readyTopics[0];
+}
+
+/** Returns the topic that is due today, or undefined once today is done. */
+export function getTodayTopic(
+  {readyTopics, usedTopics}: TopicGroups,
+  today: number,
+): Topic | undefined {
+  return getFirstOpenDay(usedTopics, today) === today
+    ? readyTopics[0]
+    : undefined;
+}
+
+export function selectNeedsOnboarding({
+  settings,
+  profile,
+  unreadableParts,
+}: AppState): boolean {
+  return (
+    !settings.onboardingDone && profile === null && unreadableParts.length === 0
+  );
+}

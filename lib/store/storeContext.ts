@@ -1,0 +1,67 @@
+import type {i18n as I18n} from 'i18next';
+import type {StoreApi} from 'zustand/vanilla';
+import type {Settings} from '../../types/model';
+import type {Services} from '../../types/services';
+import {createId} from '../domain/createId';
+import type {Database} from '../storage/createDatabase';
+import type {SingletonName, Singletons} from '../storage/dataset';
+import type {AppState, Toast} from './appState';
+
+/** The dependencies of every action. */
+export interface StoreContext {
+  store: StoreApi<AppState>;
+  database: Database;
+  services: Services;
+  i18n: I18n;
+}
+
+export function showToast(
+  {store}: StoreContext,
+  message: string,
+  action?: Toast['action'],
+): void {
+  store.setState({toast: {id: createId(), message, action}});
+}
+
+export function isWritable(
+  {store}: StoreContext,
+  name: SingletonName,
+): boolean {
+  return !store.getState().unreadableParts.includes(name);
+}
+
+/** Like isWritable, but tells the user when the answer is no. */
+export function checkWritable(
+  context: StoreContext,
+  name: SingletonName,
+): boolean {
+  if (!isWritable(context, name)) {
+    showToast(context, context.i18n.t('storage.readOnly'));
+    return false;
+  }
+  return true;
+}
+
+/** Returns false and changes nothing when the stored value is unreadable. */
+export function saveSingleton<Name extends SingletonName>(
+  context: StoreContext,
+  name: Name,
+  value: Singletons[Name],
+): boolean {
+  if (!checkWritable(context, name)) {
+    return false;
+  }
+  context.store.setState({[name]: value});
+  context.database.saveRecords({[name]: value});
+  return true;
+}
+
+export function updateSettings(
+  context: StoreContext,
+  changes: Partial<Settings>,
+): boolean {
+  return saveSingleton(context, 'settings', {
+    ...context.store.getState().settings,
+    ...changes,
+  });
+}

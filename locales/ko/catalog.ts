@@ -1,0 +1,14 @@
+import type {Catalog, WithoutSingulars} from '../catalog';
+import {claimCategories} from './claimCategories';
+import {generalMessages} from './general';
+import {planningMessages} from './planning';
+import {settingsMessages} from './settings';
+import {writingMessages} from './writing';
+
+export const koreanCatalog: WithoutSingulars<Catalog> = {
+  ...generalMessages,
+  ...planningMessages,
+  ...writingMessages,
+  ...settingsMessages,
+  claimCategories,
+};
