@@ -1,0 +1,67 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {DialogModal} from '../../components/AppDialog';
+import {FormTextField} from '../../components/FormTextField';
+import {topicFormSchema} from '../../lib/domain/formSchemas';
+import {TEXT_LIMITS} from '../../lib/domain/textLimits';
+import {SPACING} from '../../styles/tokens';
+
+interface LineEditorDialogProps {
+  initialTitle: string;
+  onSave: (title: string) => void;
+  onClose: () => void;
+}
+
+export function LineEditorDialog(props: LineEditorDialogProps): ReactElement {
+  return (
+    <Portal>
+      <LineEditorForm {...props} />
+    </Portal>
+  );
+}
+
+function LineEditorForm({
+  initialTitle,
+  onSave,
+  onClose,
+}: LineEditorDialogProps): ReactElement {
+  const {t} = useTranslation();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(topicFormSchema),
+    defaultValues: {title: initialTitle},
+  });
+  const submitForm = handleSubmit(({title}) => {
+    onSave(title);
+    onClose();
+  });
+  return (
+    <DialogModal
+      title={t('checklist.editTitle')}
+      // A stray tap outside must not discard typed text.
+      onDismiss={formState.isDirty ? undefined : onClose}
+      buttons={[
+        {label: t('common.cancel'), variant: 'tonal', onPress: onClose},
+        {label: t('common.save'), onPress: submitForm},
+      ]}>
+      <View style={styles.field}>
+        <FormTextField
+          autoFocus
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          control={control}
+          name="title"
+          lengthRange={TEXT_LIMITS.topicTitle}
+          label={t('topics.titleLabel')}
+          onSubmitEditing={() => submitForm()}
+        />
+      </View>
+    </DialogModal>
+  );
+}
+
+const styles = StyleSheet.create({field: {paddingHorizontal: SPACING.lg}});

@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import {AppText} from '../../components/AppText';
+import {useAppState} from '../../lib/store/hooks';
+import {selectTopicGroups} from '../../lib/store/selectors';
+import type {TabScreenProps} from '../../navigation/routeTypes';
+import {createStylesHook} from '../../styles/theme';
+import {RADII, SPACING} from '../../styles/tokens';
+
+export function StatTiles(): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  const {readyTopics, usedTopics} = useAppState(selectTopicGroups);
+  const {reminderEnabled, reminderTime} = useAppState(state => state.settings);
+
+  const tiles = [
+    {
+      label: t('topics.ready'),
+      value: t('common.number', {value: readyTopics.length}),
+      onPress: () => navigation.navigate('TopicBank', {screen: 'Ready'}),
+    },
+    {
+      label: t('topics.used'),
+      value: t('common.number', {value: usedTopics.length}),
+      onPress: () => navigation.navigate('TopicBank', {screen: 'Used'}),
+    },
+    {
+      label: t('home.reminder'),
+      value: reminderEnabled ? reminderTime : t('home.reminderOff'),
+      onPress: () => navigation.navigate('Settings'),
+    },
+  ];
+
+  return (
+    <View style={styles.row}>
+      {tiles.map(({label, value, onPress}) => (
+        <TouchableRipple
+          key={label}
+          borderless
+          role="button"
+          aria-label={`${label}, ${value}`}
+          onPress={onPress}
+          style={styles.tile}>
+          <View>
+            <AppText variant="headline">{value}</AppText>
+            <AppText variant="caption" isMuted>
+              {label}
+            </AppText>
+          </View>
+        </TouchableRipple>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  tile: {
+    flexGrow: 1,
+    minWidth: '31%',
+    padding: SPACING.md,
+    borderRadius: RADII.panel,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+}));

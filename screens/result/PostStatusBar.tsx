@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {AppIconButton} from '../../components/AppIconButton';
+import {AppText} from '../../components/AppText';
+import {useIsKeyboardVisible} from '../../components/hooks/useIsKeyboardVisible';
+import {SaveIndicator} from '../../components/SaveIndicator';
+import {countCharacters, TEXT_LIMITS} from '../../lib/domain/textLimits';
+import {countThreadCharacters} from '../../lib/domain/threadLength';
+import {useAppState} from '../../lib/store/hooks';
+import {usePalette} from '../../styles/theme';
+import {SPACING} from '../../styles/tokens';
+import {usePostText, type PostLocation} from './usePostText';
+
+export function PostStatusBar({topicId, section}: PostLocation): ReactElement {
+  const {t} = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.counter}>
+        {section === 'blog' ? (
+          <BlogCounter topicId={topicId} />
+        ) : (
+          <ThreadCounter topicId={topicId} />
+        )}
+      </View>
+      <SaveIndicator />
+      {isKeyboardVisible && (
+        <AppIconButton
+          icon="keyboard-close"
+          label={t('common.hideKeyboard')}
+          onPress={Keyboard.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+function BlogCounter({topicId}: {topicId: string}): ReactElement {
+  const {t} = useTranslation();
+  const characterCount = countCharacters(
+    usePostText({topicId, section: 'blog'}),
+  );
+  const blockCount = useAppState(
+    state => state.contentSets[topicId]?.blockIdsApplied.length ?? 0,
+  );
+  return (
+    <AppText variant="caption" isMuted>
+      {t('result.characterCount', {count: characterCount})}
+      {blockCount > 0 && ` · ${t('blocks.count', {count: blockCount})}`}
+    </AppText>
+  );
+}
+
+function ThreadCounter({topicId}: {topicId: string}): ReactElement {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const characterCount = countThreadCharacters(
+    usePostText({topicId, section: 'thread'}),
+  );
+  const limit = TEXT_LIMITS.threadText.max;
+  const isOverLimit = characterCount > limit;
+  return (
+    <AppText
+      variant={isOverLimit ? 'captionStrong' : 'caption'}
+      color={isOverLimit ? palette.error : palette.mutedText}>
+      {`${characterCount} / ${limit}`}
+      {isOverLimit && ` · ${t('result.threadTooLong')}`}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginBottom: SPACING.sm,
+  },
+  counter: {flex: 1},
+});

@@ -1,0 +1,104 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState, type ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppBar} from '../../components/AppBar';
+import {FormScrollView} from '../../components/FormScrollView';
+import {FormTextField} from '../../components/FormTextField';
+import {useUnsavedChangesGuard} from '../../components/hooks/useUnsavedChangesGuard';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {topicFormSchema} from '../../lib/domain/formSchemas';
+import {TEXT_LIMITS} from '../../lib/domain/textLimits';
+import {findOverlaps} from '../../lib/domain/topicOverlap';
+import {useActions, useAppState} from '../../lib/store/hooks';
+import type {RootScreenProps} from '../../navigation/routeTypes';
+import type {Topic} from '../../types/model';
+import {OverlapDialog} from './OverlapDialog';
+
+/** Adds a topic, or renames the one in the route. */
+export function TopicEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'TopicEditor'>): ReactElement {
+  const {t} = useTranslation();
+  const {addTopic, renameTopic, showToast} = useActions();
+  const topics = useAppState(state => state.topics);
+  const topic = topics.find(
+    candidate => candidate.id === route.params?.topicId,
+  );
+  const [overlap, setOverlap] = useState<{
+    title: string;
+    topics: Topic[];
+  } | null>(null);
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(topicFormSchema),
+    defaultValues: {title: topic?.title ?? ''},
+  });
+  const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(
+    formState.isDirty,
+  );
+
+  function saveTitle(title: string): void {
+    setOverlap(null);
+    saveAndLeave(() => {
+      if (topic) {
+        renameTopic(topic.id, title);
+      } else {
+        addTopic(title);
+      }
+      showToast(topic ? t('topics.renamed') : t('topics.added', {count: 1}));
+      return true;
+    });
+  }
+
+  const submitForm = handleSubmit(({title}) => {
+    // The second tap of a double tap would find the topic that the first saved.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const [overlappingTopics = []] = findOverlaps(
+      [title],
+      topics.filter(other => other !== topic),
+    );
+    if (overlappingTopics.length > 0 && title !== topic?.title) {
+      setOverlap({title, topics: overlappingTopics});
+    } else {
+      saveTitle(title);
+    }
+  });
+
+  return (
+    <ScreenLayout
+      header={
+        <AppBar
+          isEditor
+          title={t(topic ? 'topics.renameTitle' : 'topics.add')}
+        />
+      }
+      buttons={[{label: t('common.save'), onPress: submitForm}]}>
+      <FormScrollView>
+        <FormTextField
+          autoFocus
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          control={control}
+          name="title"
+          lengthRange={TEXT_LIMITS.topicTitle}
+          label={t('topics.titleLabel')}
+          placeholder={t('topics.titlePlaceholder')}
+          hint={t('topics.titleHint')}
+          onSubmitEditing={() => submitForm()}
+        />
+      </FormScrollView>
+      {discardDialog}
+      {overlap && (
+        <OverlapDialog
+          topics={overlap.topics}
+          onSave={() => saveTitle(overlap.title)}
+          onEdit={() => setOverlap(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
