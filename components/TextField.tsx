@@ -74,6 +74,7 @@ export function TextField({
       )}
       <TextInput
         mode="outlined"
+        dense
         aria-label={label}
         value={value}
         error={error !== undefined}

@@ -1,0 +1,27 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {advanceTime} from './renderApp';
+
+type Name = string | RegExp;
+
+export async function pressControl(role: string, name: Name) {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime();
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export function pressTab(name: Name) {
+  return pressControl('tab', name);
+}
+
+/** Returns the text input that has label. */
+export function getInput(label: Name) {
+  return screen.getByLabelText(label);
+}
+
+export async function enterText(label: Name, text: string) {
+  fireEvent.changeText(getInput(label), text);
+  await advanceTime();
+}
