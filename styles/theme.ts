@@ -1,13 +1,11 @@
-import {
-  DefaultTheme,
-  type Theme as NavigationTheme,
-} from '@react-navigation/native';
+import type {Theme as NavigationTheme} from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import {StyleSheet} from 'react-native';
+// MD3DarkTheme and MD3LightTheme would pull all of Paper into the bundle, because
+// Paper's Babel plugin has no mapping for them.
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PaperTheme,
   useTheme,
   type MD3Theme,
 } from 'react-native-paper';
@@ -26,16 +24,8 @@ export type AppTheme = MD3Theme & {
 /** The color pairs of badges and notices. */
 export type Tone = 'info' | 'success' | 'warning' | 'error';
 
-export const LIGHT_THEME: AppTheme = createTheme(
-  MD3LightTheme,
-  LIGHT_PALETTE,
-  DARK_PALETTE,
-);
-export const DARK_THEME: AppTheme = createTheme(
-  MD3DarkTheme,
-  DARK_PALETTE,
-  LIGHT_PALETTE,
-);
+export const LIGHT_THEME: AppTheme = createTheme(false);
+export const DARK_THEME: AppTheme = createTheme(true);
 
 export function usePalette(): Palette {
   return useTheme<AppTheme>().palette;
@@ -65,11 +55,9 @@ export function getToneColors(
     : {background: palette[`${tone}Container`], foreground: palette[tone]};
 }
 
-function createTheme(
-  baseTheme: MD3Theme,
-  palette: Palette,
-  inversePalette: Palette,
-): AppTheme {
+function createTheme(isDark: boolean): AppTheme {
+  const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const inversePalette = isDark ? LIGHT_PALETTE : DARK_PALETTE;
   const regularFont = {
     fontFamily: FONT_FAMILIES.regular,
     fontWeight: 'normal',
@@ -79,15 +67,16 @@ function createTheme(
     fontWeight: 'normal',
   } as const;
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: isDark,
     palette,
-    fonts: mapValues(baseTheme.fonts, (font, variant) => ({
+    fonts: mapValues(PaperTheme.fonts, (font, variant) => ({
       ...font,
       ...(variant.startsWith('label') ? semiBoldFont : regularFont),
       letterSpacing: 0,
     })) as MD3Theme['fonts'],
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: palette.primaryContainer,
@@ -108,14 +97,14 @@ function createTheme(
       inverseOnSurface: inversePalette.text,
       inversePrimary: inversePalette.primary,
       backdrop: 'rgba(2, 6, 23, 0.6)',
-      elevation: mapValues(baseTheme.colors.elevation, (color, level) =>
+      elevation: mapValues(PaperTheme.colors.elevation, (color, level) =>
         level === 'level0' ? color : palette.surface,
       ),
     },
     navigation: {
-      dark: baseTheme.dark,
+      dark: isDark,
       colors: {
-        ...DefaultTheme.colors,
+        notification: palette.error,
         primary: palette.primary,
         background: palette.background,
         card: palette.surface,
