@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {installPageStyles} from './installPageStyles';
+import {previewApi} from './previewApi';
 import {PreviewPage} from './PreviewPage';
 
 async function startPreview(): Promise<void> {
@@ -8,6 +9,7 @@ async function startPreview(): Promise<void> {
     throw new Error('index.html has no element with id "root"');
   }
   await installPageStyles();
+  window.previewApi = previewApi;
   createRoot(rootElement).render(<PreviewPage />);
 }
 

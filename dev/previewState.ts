@@ -1,3 +1,4 @@
+import {flushSync} from 'react-dom';
 import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
 import type {Language} from '../types/model';
@@ -58,6 +59,10 @@ export function getLanguage(): Language {
 
 export function showStatus(statusMessage: string): void {
   usePageState.setState({statusMessage});
+}
+
+export function stopApp(): void {
+  flushSync(() => usePageState.setState({isAppRunning: false}));
 }
 
 export function restartApp(): void {

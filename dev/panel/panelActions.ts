@@ -1,13 +1,6 @@
-import {flushSync} from 'react-dom';
-import {createDatabase} from '../../lib/storage/createDatabase';
-import {
-  getLanguage,
-  restartApp,
-  showStatus,
-  usePageState,
-} from '../previewState';
+import {getLanguage, restartApp, showStatus, stopApp} from '../previewState';
 import {createSampleDataset} from '../samples/createSampleDataset';
-import {indexedDbStorage} from '../services/browserStorage';
+import {indexedDbStorage, writeDataset} from '../services/browserStorage';
 import {previewReminder} from '../services/previewServices';
 
 /** Stops the app meanwhile, so that it cannot overwrite the new data. */
@@ -16,7 +9,7 @@ async function changeStorage(
   successMessage: string,
 ): Promise<void> {
   showStatus('');
-  flushSync(() => usePageState.setState({isAppRunning: false}));
+  stopApp();
   try {
     await change();
     showStatus(successMessage);
@@ -29,10 +22,7 @@ async function changeStorage(
 
 export function loadSampleShop(): Promise<void> {
   const dataset = createSampleDataset(getLanguage(), new Date());
-  return changeStorage(
-    () => createDatabase(indexedDbStorage).replaceDataset(dataset),
-    'Sample shop loaded.',
-  );
+  return changeStorage(() => writeDataset(dataset), 'Sample shop loaded.');
 }
 
 export function reinstallApp(): Promise<void> {

@@ -1,10 +1,16 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createDatabase} from '../../lib/storage/createDatabase';
+import type {Dataset} from '../../lib/storage/dataset';
 import type {ApiKeyStorage, KeyValueStorage} from '../../types/services';
 import {useDeviceState} from '../previewState';
 
 const API_KEY_ITEM_NAME = 'harupost-preview-api-key';
 
 export const indexedDbStorage: KeyValueStorage = createAsyncStorage('harupost');
+
+export function writeDataset(dataset: Dataset): Promise<void> {
+  return createDatabase(indexedDbStorage).replaceDataset(dataset);
+}
 
 function throwIfEnabled(
   switchName: 'shouldFailReads' | 'shouldFailWrites',

@@ -18,7 +18,7 @@ const ERROR_API_KEYS: Record<AiErrorKind, string> = {
   serviceUnavailable: 'demo-service-unavailable',
 };
 
-type Responder = (prompt: string) => string;
+type Responder = (prompt: string) => string | Promise<string>;
 
 function createAnswer(prompt: string): string {
   const language = /[가-힣]/.test(prompt) ? 'ko' : 'en';
@@ -41,6 +41,7 @@ function createFailingResponder(kind: AiErrorKind): Responder {
 const RESPONDERS = new Map<string, Responder>([
   ['demo-success', createAnswer],
   ['demo-truncated', createTruncatedAnswer],
+  ['demo-never-answers', () => new Promise(() => {})],
   ...Object.entries(ERROR_API_KEYS).map(
     ([kind, apiKey]): [string, Responder] => [
       apiKey,
@@ -59,11 +60,13 @@ export function createPreviewAiClient(apiKey: string): AiClient {
   }
   return {
     async generate(prompt, abortSignal) {
-      await rejectOnAbort(
-        new Promise(resolve => setTimeout(resolve, RESPONSE_DELAY_MS)),
+      const delay = new Promise(resolve =>
+        setTimeout(resolve, RESPONSE_DELAY_MS),
+      );
+      return rejectOnAbort(
+        delay.then(() => responder(prompt)),
         abortSignal,
       );
-      return responder(prompt);
     },
   };
 }
