@@ -5,9 +5,10 @@ import {
   createReadyTopic,
 } from '../support/records';
 import {renderApp} from '../support/renderApp';
-import {getInput, pressButton, pressTab} from '../support/userActions';
+import {pressButton, pressTab} from '../support/userActions';
 import {
   getCardSlot,
+  getInputText,
   makeImages,
   openCardsTab,
   openCreate,
@@ -40,7 +41,7 @@ test('check 4, frequency 1 in 2: the block appears in sets 2 and 4 only', async 
   for (const title of titles) {
     await pressButton(new RegExp(`^${title},`));
     await submitAnswer(createAnswerText());
-    blogTexts.push(getInput('Blog post').props.value);
+    blogTexts.push(getInputText('Blog post'));
     await pressButton('Back');
   }
 

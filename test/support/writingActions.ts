@@ -1,19 +1,21 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState, type AppStateStatus} from 'react-native';
 import type {Dataset} from '../../lib/storage/dataset';
-import type {ContentSet} from '../../types/model';
+import type {BrandBlock, ContentSet} from '../../types/model';
 import {
   createFakeServices,
   type FakeServices,
 } from '../fakes/createFakeServices';
 import {createContentSet, createReadyTopic, createSettings} from './records';
 import {advanceTime, renderApp, restartApp} from './renderApp';
-import {enterText, pressButton, pressTab} from './userActions';
+import {enterText, getInput, pressButton, pressTab} from './userActions';
 
 export const TOPIC = createReadyTopic('How we roast our beans');
 
 /** Exceeds the debounce of both autosave and the claim checker. */
 export const TYPING_PAUSE_MS = 500;
+
+export const OVERFLOWING_BODY = Array(40).fill('a').join('\n');
 
 const FRAME_DURATION_MS = 20;
 
@@ -58,6 +60,10 @@ export async function openDraft(
 ) {
   await renderApp({data: createDraftData(overrides), services});
   await pressButton('Open draft');
+  // Hidden tabs stay mounted, as on a phone, only once the tab view has a size.
+  fireEvent(screen.getByRole('tab', {name: 'Blog'}), 'layout', {
+    nativeEvent: {layout: {width: 390, height: 700}},
+  });
   return services;
 }
 
@@ -68,6 +74,21 @@ export async function openCardsTab(
   await openDraft(overrides, services);
   await pressTab('Cards');
   return services;
+}
+
+export async function openBlockList() {
+  await pressTab('Settings');
+  await pressButton(/^Brand blocks/);
+}
+
+export async function renderBlockList(blocks: BrandBlock[]) {
+  const services = await renderApp({data: {blocks}});
+  await openBlockList();
+  return services;
+}
+
+export function getInputText(label: string): string {
+  return getInput(label).props.value;
 }
 
 /** Ends the process, so the draft shows only what had been written. */
