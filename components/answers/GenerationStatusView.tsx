@@ -26,7 +26,6 @@ export function GenerationStatusView({
   const {status} = mode;
 
   function openSettings(): void {
-    cancelGeneration(generationKey);
     navigation.popTo('Tabs', {screen: 'Settings'});
   }
 
