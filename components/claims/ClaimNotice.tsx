@@ -8,7 +8,11 @@ import {AppIcon} from '../AppIcon';
 import {AppText} from '../AppText';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {ClaimDialog} from './ClaimDialog';
-import {findSourceClaims, type ClaimSource} from './claimSources';
+import {
+  findSourceClaims,
+  type ClaimFinding,
+  type ClaimSource,
+} from './claimSources';
 
 const TYPING_PAUSE_MS = 400;
 
@@ -18,10 +22,6 @@ export function ClaimNotice({
 }: {
   sources: ClaimSource[];
 }): ReactElement | null {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const palette = usePalette();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [checkedSources, setCheckedSources] = useState(sources);
 
   useEffect(() => {
@@ -37,11 +37,33 @@ export function ClaimNotice({
     [checkedSources],
   );
   const [firstFinding] = findings;
-  const summary = firstFinding && t('claims.count', {count: findings.length});
+  return firstFinding ? (
+    <ClaimSummary
+      sources={sources}
+      firstFinding={firstFinding}
+      findingCount={findings.length}
+    />
+  ) : null;
+}
+
+interface ClaimSummaryProps {
+  sources: ClaimSource[];
+  firstFinding: ClaimFinding;
+  findingCount: number;
+}
+
+/** Holds the dialog's state, so that it resets when the last claim is gone. */
+function ClaimSummary({
+  sources,
+  firstFinding,
+  findingCount,
+}: ClaimSummaryProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const summary = t('claims.count', {count: findingCount});
   useAnnouncement(summary);
-  if (!firstFinding) {
-    return null;
-  }
 
   const phrase = firstFinding.source.text.slice(
     firstFinding.claim.startIndex,

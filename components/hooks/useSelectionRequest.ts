@@ -20,12 +20,21 @@ export function useSelectionRequest(
   request: TextRange | undefined,
 ): SelectionProps {
   const ref = useRef<TextInput>(null);
-  const [handledRequest, setHandledRequest] = useState<TextRange>();
+  const [selection, setSelection] = useState<TextRange>();
+
   useEffect(() => {
     if (request) {
+      // Focusing can move the caret, so the selection comes after it.
       ref.current?.focus();
-      setHandledRequest(request);
+      setSelection(request);
     }
   }, [request]);
-  return {ref, selection: request === handledRequest ? undefined : request};
+
+  useEffect(() => {
+    if (selection) {
+      setSelection(undefined);
+    }
+  }, [selection]);
+
+  return {ref, selection};
 }
