@@ -58,6 +58,8 @@ export function createPreviewConfig(
         executablePath: findChromiumPath(),
         args: [
           '--disable-background-networking',
+          // Without a GPU, emulating one is slower than plain software rendering.
+          '--disable-gpu',
           '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
         ],
       },
