@@ -15,18 +15,17 @@ import {TextLink} from '../../components/TextLink';
 import {useAppState} from '../../lib/store/hooks';
 import {usePalette} from '../../styles/theme';
 import {SPACING} from '../../styles/tokens';
-import {useApiKeyForm} from './useApiKeyForm';
+import type {ApiKeyForm} from './useApiKeyForm';
 
 const API_KEY_PAGE_URL = 'https://aistudio.google.com/apikey';
 const STORED_KEY_MASK = '•'.repeat(16);
 
-export function ApiKeyPanel(): ReactElement {
+export function ApiKeyPanel({form}: {form: ApiKeyForm}): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
   const {openUrl} = useSystemLinks();
   const hasApiKey = useAppState(state => state.settings.apiKeySet);
   const isApiKeyUnreadable = useAppState(state => state.isApiKeyUnreadable);
-  const form = useApiKeyForm();
   const [openDialog, setOpenDialog] = useState<'help' | 'remove' | null>(null);
 
   const doesKeyWork = form.testResult === 'works';

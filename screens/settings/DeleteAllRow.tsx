@@ -7,11 +7,15 @@ import type {DeletionStep} from '../../lib/store/datasetActions';
 import {useActions} from '../../lib/store/hooks';
 import {usePalette} from '../../styles/theme';
 
-export function DeleteAllRow({
-  onDeleted,
-}: {
+interface DeleteAllRowProps {
+  onDeleteStart: () => void;
   onDeleted: () => void;
-}): ReactElement {
+}
+
+export function DeleteAllRow({
+  onDeleteStart,
+  onDeleted,
+}: DeleteAllRowProps): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
   const {deleteAllData, showToast} = useActions();
@@ -21,6 +25,7 @@ export function DeleteAllRow({
   const [failedSteps, setFailedSteps] = useState<DeletionStep[]>([]);
 
   async function deleteData(): Promise<void> {
+    onDeleteStart();
     setPhase('deleting');
     const steps = await deleteAllData();
     setFailedSteps(steps);

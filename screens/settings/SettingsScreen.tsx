@@ -13,6 +13,7 @@ import {ApiKeyPanel} from './ApiKeyPanel';
 import {CardStylePanel} from './CardStylePanel';
 import {DeleteAllRow} from './DeleteAllRow';
 import {ReminderPanel} from './ReminderPanel';
+import {useApiKeyForm} from './useApiKeyForm';
 
 export function SettingsScreen({
   navigation,
@@ -20,6 +21,7 @@ export function SettingsScreen({
   const {t} = useTranslation();
   const profile = useAppState(state => state.profile);
   const lastBackupText = useLastBackupText();
+  const apiKeyForm = useApiKeyForm();
   return (
     <ScreenLayout>
       <FormScrollView>
@@ -35,7 +37,7 @@ export function SettingsScreen({
           />
           <BrandBlocksRow />
         </RowPanel>
-        <ApiKeyPanel />
+        <ApiKeyPanel form={apiKeyForm} />
         <ReminderPanel />
         <CardStylePanel />
         <RowPanel>
@@ -50,7 +52,11 @@ export function SettingsScreen({
             title={t('about.title')}
             onPress={() => navigation.navigate('About')}
           />
-          <DeleteAllRow onDeleted={() => navigation.navigate('Home')} />
+          <DeleteAllRow
+            // Leaving the screen would store a key that is still in its field.
+            onDeleteStart={() => apiKeyForm.changeText('')}
+            onDeleted={() => navigation.navigate('Home')}
+          />
         </RowPanel>
       </FormScrollView>
     </ScreenLayout>

@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useExclusiveTask} from '../../components/hooks/useExclusiveTask';
 import {parseApiKey} from '../../lib/domain/formSchemas';
@@ -18,21 +18,28 @@ export interface ApiKeyForm {
   removeKey(): void;
 }
 
-/** Stores the typed key when the user leaves the field or the screen, or tests it. */
+/** Stores the typed key when the user leaves the field, the screen or the app, or tests it. */
 export function useApiKeyForm(): ApiKeyForm {
   const {t} = useTranslation();
   const {saveApiKey, removeApiKey, testApiKey, showToast} = useActions();
   const hasApiKey = useAppState(state => state.settings.apiKeySet);
+  const backgroundCount = useAppState(state => state.backgroundCount);
   const {isRunning, runTask} = useExclusiveTask();
   const [typedText, setTypedText] = useState('');
   const [testResult, setTestResult] = useState<ApiKeyForm['testResult']>(null);
   const typedTextRef = useRef('');
+  const editCountRef = useRef(0);
 
-  const changeText = useCallback((text: string): void => {
+  const setFieldText = useCallback((text: string): void => {
     typedTextRef.current = text;
     setTypedText(text);
-    setTestResult(null);
   }, []);
+
+  function changeText(text: string): void {
+    editCountRef.current += 1;
+    setFieldText(text);
+    setTestResult(null);
+  }
 
   /** Resolves false when typed text remains that could not be stored. */
   const saveTypedKey = useCallback(async (): Promise<boolean> => {
@@ -43,10 +50,27 @@ export function useApiKeyForm(): ApiKeyForm {
     }
     const isSaved = await saveApiKey(apiKey);
     if (isSaved && typedTextRef.current === text) {
-      changeText('');
+      setFieldText('');
     }
     return isSaved;
-  }, [changeText, saveApiKey]);
+  }, [saveApiKey, setFieldText]);
+
+  async function testKey(): Promise<void> {
+    const editCount = editCountRef.current;
+    setTestResult(null);
+    if (await saveTypedKey()) {
+      const error = await testApiKey();
+      // After an edit, the result describes a key that is no longer current.
+      if (editCountRef.current === editCount) {
+        setTestResult(error ?? 'works');
+      }
+    }
+  }
+
+  // The field keeps its focus in the background, where the system may end the app.
+  useEffect(() => {
+    saveTypedKey();
+  }, [backgroundCount, saveTypedKey]);
 
   useFocusEffect(
     useCallback(
@@ -64,13 +88,7 @@ export function useApiKeyForm(): ApiKeyForm {
     testResult: hasApiKey ? testResult : null,
     changeText,
     saveTypedKey,
-    testKey: () =>
-      runTask(async () => {
-        setTestResult(null);
-        if (await saveTypedKey()) {
-          setTestResult((await testApiKey()) ?? 'works');
-        }
-      }),
+    testKey: () => runTask(testKey),
     async removeKey() {
       changeText('');
       if (await removeApiKey()) {
