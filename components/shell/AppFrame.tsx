@@ -1,4 +1,5 @@
 import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {
@@ -61,7 +62,11 @@ export function AppFrame({children, hasAdSlot}: AppFrameProps): ReactElement {
                   {paddingBottom: insets.bottom},
                   isKeyboardVisible && styles.hidden,
                 ]}>
-                {hasAdSlot && <AdBanner isPersonalized={isTrackingGranted} />}
+                {hasAdSlot && (
+                  <ErrorBoundary fallback={null}>
+                    <AdBanner isPersonalized={isTrackingGranted} />
+                  </ErrorBoundary>
+                )}
               </View>
             </View>
           </Portal.Host>

@@ -8,27 +8,31 @@ import {FormScrollView} from '../FormScrollView';
 import {AppFrame} from './AppFrame';
 import {useAppLifecycle} from './useAppLifecycle';
 
-/** Shows the navigator once the data has loaded, so the first screen is the right one. */
 export function AppShell(): ReactElement {
-  const {t} = useTranslation();
   const {flushWrites} = useActions();
+  useAppLifecycle();
+  // Dialogs render in the frame's portal host, so the boundary encloses the frame.
+  return (
+    <ErrorBoundary FallbackComponent={RecoveryScreen} onError={flushWrites}>
+      <AppContent />
+    </ErrorBoundary>
+  );
+}
+
+/** Shows the navigator once the data has loaded, so the first screen is the right one. */
+function AppContent(): ReactElement {
+  const {t} = useTranslation();
   const loadStatus = useAppState(state => state.loadStatus);
   const [isCardPreviewOpen, setIsCardPreviewOpen] = useState(false);
-  useAppLifecycle();
 
   return (
     <AppFrame hasAdSlot={loadStatus === 'ready' && !isCardPreviewOpen}>
       {loadStatus === 'ready' ? (
-        <ErrorBoundary
-          FallbackComponent={RecoveryScreen}
-          onError={flushWrites}
-          onReset={() => setIsCardPreviewOpen(false)}>
-          <RootNavigator
-            onRouteChange={routeName =>
-              setIsCardPreviewOpen(routeName === 'CardPreview')
-            }
-          />
-        </ErrorBoundary>
+        <RootNavigator
+          onRouteChange={routeName =>
+            setIsCardPreviewOpen(routeName === 'CardPreview')
+          }
+        />
       ) : (
         <FormScrollView>
           {loadStatus === 'newerFormat' && (
@@ -47,13 +51,15 @@ export function AppShell(): ReactElement {
 function RecoveryScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <FormScrollView>
-      <EmptyState
-        icon="restart-alert"
-        title={t('recovery.title')}
-        message={t('recovery.message')}
-        button={{label: t('recovery.goHome'), onPress: resetErrorBoundary}}
-      />
-    </FormScrollView>
+    <AppFrame hasAdSlot>
+      <FormScrollView>
+        <EmptyState
+          icon="restart-alert"
+          title={t('recovery.title')}
+          message={t('recovery.message')}
+          button={{label: t('recovery.goHome'), onPress: resetErrorBoundary}}
+        />
+      </FormScrollView>
+    </AppFrame>
   );
 }
