@@ -1,4 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {usePreventRemove} from '@react-navigation/native';
+import noop from 'lodash/noop';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
 import {AppText} from '../../components/AppText';
@@ -37,6 +39,16 @@ export function BackupScreen({
   const [progress, setProgress] = useState<Progress | null>(null);
   const [error, setError] = useState<BackupScreenError | null>(null);
   const [pickedBackup, setPickedBackup] = useState<Backup | null>(null);
+  const [isRestored, setIsRestored] = useState(false);
+
+  // A notification tap would close the dialog that blocks edits meanwhile.
+  usePreventRemove(progress?.task === 'restore' && !isRestored, noop);
+
+  useEffect(() => {
+    if (isRestored) {
+      navigation.popTo('Tabs', {screen: 'Home'});
+    }
+  }, [isRestored, navigation]);
 
   function runWithProgress(
     task: Progress['task'],
@@ -76,7 +88,7 @@ export function BackupScreen({
     runWithProgress('restore', async onProgress => {
       if (await restoreBackup(backup, onProgress)) {
         showToast(t('backup.restored'));
-        navigation.popTo('Tabs', {screen: 'Home'});
+        setIsRestored(true);
       } else {
         setError('restoreFailed');
       }
