@@ -31,7 +31,11 @@ export function TopicBankScreen({
   const hasTopics = useAppState(state => state.topics.length > 0);
   const [menuTopic, setMenuTopic] = useState<Topic | null>(null);
   const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(hasTopics ? typedQuery.trim() : '');
+  // An empty bank has no search field, and its query would hide the next topic.
+  if (!hasTopics && typedQuery !== '') {
+    setTypedQuery('');
+  }
+  const query = useDeferredValue(typedQuery.trim());
   const readyTopics = useMemo(
     () => searchTopics(topicGroups.readyTopics, query),
     [topicGroups, query],
