@@ -1,10 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {DialogModal} from '../../components/AppDialog';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {FormTextField} from '../../components/FormTextField';
 import {topicFormSchema} from '../../lib/domain/formSchemas';
 import {TEXT_LIMITS} from '../../lib/domain/textLimits';
@@ -17,10 +18,28 @@ interface LineEditorDialogProps {
 }
 
 export function LineEditorDialog(props: LineEditorDialogProps): ReactElement {
+  const {t} = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
-    <Portal>
-      <LineEditorForm {...props} />
-    </Portal>
+    <>
+      <Portal>
+        <LineEditorForm
+          {...props}
+          onConfirmDiscard={() => setIsConfirmingDiscard(true)}
+        />
+      </Portal>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          isDestructive
+          title={t('unsaved.title')}
+          message={t('unsaved.message')}
+          cancelLabel={t('unsaved.keepEditing')}
+          confirmLabel={t('common.discard')}
+          onConfirm={props.onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -28,7 +47,8 @@ function LineEditorForm({
   initialTitle,
   onSave,
   onClose,
-}: LineEditorDialogProps): ReactElement {
+  onConfirmDiscard,
+}: LineEditorDialogProps & {onConfirmDiscard: () => void}): ReactElement {
   const {t} = useTranslation();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(topicFormSchema),
@@ -41,8 +61,8 @@ function LineEditorForm({
   return (
     <DialogModal
       title={t('checklist.editTitle')}
-      // A stray tap outside must not discard typed text.
-      onDismiss={formState.isDirty ? undefined : onClose}
+      // The back button or a stray tap outside must not discard typed text.
+      onDismiss={formState.isDirty ? onConfirmDiscard : onClose}
       buttons={[
         {label: t('common.cancel'), variant: 'tonal', onPress: onClose},
         {label: t('common.save'), onPress: submitForm},
