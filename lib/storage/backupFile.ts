@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {countUtf8Bytes} from './countUtf8Bytes';
 import {
   datasetSchema,
   FORMAT_VERSION,
@@ -11,7 +12,9 @@ export const MAX_BACKUP_MEGABYTES = 100;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const APPLICATION_ID = 'app.harupost';
-const HEADER_SEARCH_LENGTH = 200;
+const HEADER_SEARCH_LENGTH = 400;
+/** What a UTF-8 decoder yields for a byte of another encoding. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const headerSchema = z.object({applicationId: z.literal(APPLICATION_ID)});
 
@@ -27,6 +30,7 @@ export type BackupError =
   | 'empty'
   | 'foreign'
   | 'truncated'
+  | 'wrongEncoding'
   | 'newerFormat'
   | 'invalidData';
 
@@ -39,7 +43,16 @@ export function serializeBackup(data: Dataset, createdAt: string): string {
     createdAt,
     data,
   };
-  return JSON.stringify(backup);
+  // Escaped, so that a literal one always means a file in another encoding.
+  return JSON.stringify(backup).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
+}
+
+export function exceedsBackupLimit(fileText: string): boolean {
+  // One UTF-16 code unit takes at most three bytes, so most files need no count.
+  return (
+    fileText.length * 3 > MAX_BACKUP_BYTE_COUNT &&
+    countUtf8Bytes(fileText) > MAX_BACKUP_BYTE_COUNT
+  );
 }
 
 export function parseBackup(fileText: string): ParsedBackup {
@@ -55,6 +68,9 @@ export function parseBackup(fileText: string): ParsedBackup {
   if (hasNewerFormatVersion(json)) {
     return {error: 'newerFormat'};
   }
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    return {error: 'wrongEncoding'};
+  }
   const result = backupSchema.safeParse(json);
   return result.success ? {backup: result.data} : {error: 'invalidData'};
 }
@@ -63,8 +79,13 @@ function classifyInvalidJson(text: string): BackupError {
   if (text === '') {
     return 'empty';
   }
-  return text.slice(0, HEADER_SEARCH_LENGTH).includes(APPLICATION_ID)
-    ? 'truncated'
+  const header = text.slice(0, HEADER_SEARCH_LENGTH);
+  if (header.includes(APPLICATION_ID)) {
+    return 'truncated';
+  }
+  // UTF-16 pads each ASCII character with a zero byte.
+  return header.replaceAll('\0', '').includes(APPLICATION_ID)
+    ? 'wrongEncoding'
     : 'foreign';
 }
 

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import type {KeyValueStorage} from '../../types/services';
+import type {Entries} from './serialization';
 
 /** Android before version 12 binds at most 999 keys per call. */
 export const MAX_BATCH_KEY_COUNT = 500;
@@ -49,6 +50,18 @@ export async function readInBatches(
     onProgress?.((batchIndex + 1) / batches.length);
   }
   return result;
+}
+
+export async function writeInBatches(
+  storage: KeyValueStorage,
+  entries: Entries,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const batches = chunk(Object.entries(entries), MAX_BATCH_KEY_COUNT);
+  for (const [batchIndex, batch] of batches.entries()) {
+    await storage.setMany(Object.fromEntries(batch));
+    onProgress?.((batchIndex + 1) / batches.length);
+  }
 }
 
 export async function removeInBatches(

@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import uniqBy from 'lodash/uniqBy';
 import type {z} from 'zod';
 import {
   contentSetSchema,
@@ -9,7 +10,7 @@ import {
 import type {KeyValueStorage} from '../../types/services';
 import {createId} from '../domain/createId';
 import type {ProgressListener} from './batches';
-import {createRecordStore} from './createRecordStore';
+import {createRecordStore, type SwitchListeners} from './createRecordStore';
 import type {SaveStatus} from './createWriteQueue';
 import {
   SINGLETON_NAMES,
@@ -45,11 +46,15 @@ export interface LoadedTopics {
 /**
  * Validated records on top of the record store. A load skips every key that
  * was already loaded or written, so loading again after a failed read returns
- * only what the caller lacks.
+ * only what the caller lacks. The caller must not overlap a load or read with
+ * replaceDataset or detachDataset.
  */
 export interface Database {
   /** Rejects with NewerFormatError when a later release wrote the data. */
-  isFreshInstall(): Promise<boolean>;
+  open(): Promise<void>;
+  /** True from a fresh install or detachDataset until markKeychainCurrent. */
+  isKeychainStale(): Promise<boolean>;
+  markKeychainCurrent(): void;
   loadSingletons(): Promise<LoadedSingletons>;
   loadTopics(): Promise<LoadedTopics>;
   /** Omits absent and corrupt content sets. Rejects if one is unreadable. */
@@ -65,11 +70,9 @@ export interface Database {
   removeTopic(topicId: string): void;
   flushWrites(): Promise<void>;
   /** Replaces all data, or rejects and changes nothing. */
-  replaceDataset(
-    dataset: Dataset,
-    onProgress?: ProgressListener,
-  ): Promise<void>;
-  detachDataset(): Promise<void>;
+  replaceDataset(dataset: Dataset, listeners?: SwitchListeners): Promise<void>;
+  /** Makes all data unreachable. removeStaleDatasets then removes it. */
+  detachDataset(listeners?: SwitchListeners): Promise<void>;
   removeStaleDatasets(): Promise<void>;
 }
 
@@ -88,6 +91,13 @@ export function createDatabase(
   const recordStore = createRecordStore(storage, listeners.onSaveStatusChange);
   const {writeQueue} = recordStore;
   const knownKeys = new Set<string>();
+  // A backup must include these even while a full disk blocks their write.
+  let quarantinedValues: Dataset['recoveredValues'] = [];
+
+  function clearCaches(): void {
+    knownKeys.clear();
+    quarantinedValues = [];
+  }
 
   function serializeKnownRecords(records: Partial<Dataset>): Entries {
     const entries = serializeRecords(records);
@@ -108,7 +118,9 @@ export function createDatabase(
     const value = parseRecord(rawValue, schema);
     // A known key already has a newer value or a quarantine in the queue.
     if (value === undefined && !knownKeys.has(key)) {
-      saveRecords({recoveredValues: [{id: `${createId()}/${key}`, rawValue}]});
+      const recoveredValue = {id: `${createId()}/${key}`, rawValue};
+      quarantinedValues.push(recoveredValue);
+      saveRecords({recoveredValues: [recoveredValue]});
       writeQueue.enqueue({type: 'remove', keys: [key]});
       knownKeys.add(key);
       listeners.onCorruptRecord();
@@ -151,9 +163,15 @@ export function createDatabase(
   }
 
   return {
-    async isFreshInstall() {
-      return (await recordStore.getPointer()).status === 'absent';
+    async open() {
+      await recordStore.getPointer();
     },
+
+    async isKeychainStale() {
+      return (await recordStore.getPointer()).isKeychainStale;
+    },
+
+    markKeychainCurrent: recordStore.markKeychainCurrent,
 
     async loadSingletons() {
       const {values, failedKeys} = await loadUnknownRecords<unknown>(
@@ -206,15 +224,15 @@ export function createDatabase(
     },
 
     async readRecoveredValues() {
-      await writeQueue.flush();
       const keys = await recordStore.getKeys();
       const rawValues = await readRequiredValues(
         keys.filter(key => key.startsWith(RECOVERY_PREFIX)),
       );
-      return rawValues.map(([key, rawValue]) => ({
+      const storedValues = rawValues.map(([key, rawValue]) => ({
         id: key.slice(RECOVERY_PREFIX.length),
         rawValue,
       }));
+      return uniqBy([...storedValues, ...quarantinedValues], 'id');
     },
 
     saveRecords,
@@ -235,18 +253,17 @@ export function createDatabase(
 
     flushWrites: writeQueue.flush,
 
-    async replaceDataset({settings, ...records}, onProgress) {
+    async replaceDataset(dataset, switchListeners = {}) {
       await recordStore.switchDataset(
-        serializeRecords(records),
-        serializeRecords({settings}),
-        onProgress,
+        serializeRecords(dataset),
+        switchListeners,
       );
-      knownKeys.clear();
+      clearCaches();
     },
 
-    async detachDataset() {
-      await recordStore.detachDataset();
-      knownKeys.clear();
+    async detachDataset(switchListeners = {}) {
+      await recordStore.detachDataset(switchListeners);
+      clearCaches();
     },
 
     removeStaleDatasets: recordStore.removeStaleDatasets,

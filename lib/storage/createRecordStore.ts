@@ -1,10 +1,9 @@
-import chunk from 'lodash/chunk';
 import type {KeyValueStorage} from '../../types/services';
 import {createId} from '../domain/createId';
 import {
-  MAX_BATCH_KEY_COUNT,
   readInBatches,
   removeInBatches,
+  writeInBatches,
   type ProgressListener,
   type ReadResult,
 } from './batches';
@@ -16,7 +15,7 @@ import {
   type WriteQueue,
 } from './createWriteQueue';
 import {
-  createAbsentPointer,
+  createFreshInstallPointer,
   POINTER_KEY,
   readPointer,
   serializePointer,
@@ -25,23 +24,33 @@ import {
 import {getKeySuffixes, getStorageKey} from './recordKeys';
 import {prefixEntries, type Entries} from './serialization';
 
-/** Raw values of the current dataset, addressed by record key. */
+export interface SwitchListeners {
+  onProgress?: ProgressListener;
+  /**
+   * Runs synchronously with the switch, so no write derived from the replaced
+   * data can reach the new dataset.
+   */
+  onSwitch?(): void;
+}
+
+/**
+ * Raw values of the current dataset, addressed by record key. The caller must
+ * not overlap a read with switchDataset or detachDataset.
+ */
 export interface RecordStore {
   writeQueue: WriteQueue;
   getPointer(): Promise<DatasetPointer>;
+  /** The change is stored with the next write. */
+  markKeychainCurrent(): void;
   getKeys(): Promise<string[]>;
   readValues(
     keys: string[],
     onProgress?: ProgressListener,
   ): Promise<ReadResult>;
-  /** Writes a new dataset, then makes it current together with finalEntries. */
-  switchDataset(
-    entries: Entries,
-    finalEntries: Entries,
-    onProgress?: ProgressListener,
-  ): Promise<void>;
+  /** Writes a new dataset, then makes it current. */
+  switchDataset(entries: Entries, listeners: SwitchListeners): Promise<void>;
   /** Makes an empty dataset current. It needs no free disk space. */
-  detachDataset(): Promise<void>;
+  detachDataset(listeners: SwitchListeners): Promise<void>;
   /** Removes the keys of every dataset but the current one. */
   removeStaleDatasets(): Promise<void>;
 }
@@ -56,15 +65,21 @@ export function createRecordStore(
     runExclusive,
     onStatusChange,
   });
-  let cachedPointer: DatasetPointer | undefined;
+  let currentPointer: DatasetPointer | undefined;
+  /** While it differs from currentPointer, a write includes the pointer. */
+  let storedPointer: DatasetPointer | undefined;
 
   async function getPointer(): Promise<DatasetPointer> {
-    if (!cachedPointer) {
-      const pointer = await readPointer(storage);
-      // A concurrent call may have set the pointer during the read.
-      cachedPointer ??= pointer;
+    if (currentPointer) {
+      return currentPointer;
     }
-    return cachedPointer;
+    const {pointer, isStored} = await readPointer(storage);
+    // A concurrent call may have set the pointer during the read.
+    if (!currentPointer) {
+      currentPointer = pointer;
+      storedPointer = isStored ? pointer : undefined;
+    }
+    return currentPointer;
   }
 
   async function getKeyPrefix(): Promise<string> {
@@ -72,62 +87,64 @@ export function createRecordStore(
   }
 
   async function executeOperation(operation: WriteOperation): Promise<void> {
-    const {datasetId, status} = await getPointer();
+    const pointer = await getPointer();
     if (operation.type === 'remove') {
       await storage.removeMany(
-        operation.keys.map(key => getStorageKey(datasetId, key)),
+        operation.keys.map(key => getStorageKey(pointer.datasetId, key)),
       );
       return;
     }
     await storage.setMany({
-      ...prefixEntries(datasetId, operation.entries),
-      ...(status === 'stored' ? {} : serializePointer(datasetId)),
+      ...prefixEntries(pointer.datasetId, operation.entries),
+      ...(pointer === storedPointer ? {} : serializePointer(pointer)),
     });
-    cachedPointer = {datasetId, status: 'stored'};
+    storedPointer = pointer;
   }
 
   return {
     writeQueue,
     getPointer,
 
+    markKeychainCurrent() {
+      if (currentPointer?.isKeychainStale) {
+        currentPointer = {...currentPointer, isKeychainStale: false};
+      }
+    },
+
     async getKeys() {
       const keyPrefix = await getKeyPrefix();
       return getKeySuffixes(await storage.getAllKeys(), keyPrefix);
     },
 
-    async readValues(keys, onProgress) {
-      const keyPrefix = await getKeyPrefix();
-      const result = await readInBatches(storage, keyPrefix, keys, onProgress);
-      if (keyPrefix !== (await getKeyPrefix())) {
-        throw new Error(`Dataset ${keyPrefix} was replaced during the read`);
-      }
-      return result;
-    },
+    readValues: async (keys, onProgress) =>
+      readInBatches(storage, await getKeyPrefix(), keys, onProgress),
 
-    switchDataset: (entries, finalEntries, onProgress) =>
+    switchDataset: (entries, {onProgress, onSwitch}) =>
       runExclusive(async () => {
         const datasetId = createId();
-        const batches = chunk(
-          Object.entries(prefixEntries(datasetId, entries)),
-          MAX_BATCH_KEY_COUNT,
+        await writeInBatches(
+          storage,
+          prefixEntries(datasetId, entries),
+          onProgress,
         );
-        for (const [batchIndex, batch] of batches.entries()) {
-          await storage.setMany(Object.fromEntries(batch));
-          onProgress?.((batchIndex + 1) / batches.length);
-        }
-        await storage.setMany({
-          ...prefixEntries(datasetId, finalEntries),
-          ...serializePointer(datasetId),
-        });
-        cachedPointer = {datasetId, status: 'stored'};
+        const pointer = {
+          datasetId,
+          isKeychainStale: currentPointer?.isKeychainStale ?? false,
+        };
+        await storage.setMany(serializePointer(pointer));
+        currentPointer = pointer;
+        storedPointer = pointer;
         writeQueue.clear();
+        onSwitch?.();
       }),
 
-    detachDataset: () =>
+    detachDataset: ({onSwitch}) =>
       runExclusive(async () => {
         await storage.removeMany([POINTER_KEY]);
-        cachedPointer = createAbsentPointer();
+        currentPointer = createFreshInstallPointer();
+        storedPointer = undefined;
         writeQueue.clear();
+        onSwitch?.();
       }),
 
     removeStaleDatasets: () =>

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {KeyValueStorage} from '../../types/services';
 import {createId} from '../domain/createId';
 import {FORMAT_VERSION, hasNewerFormatVersion} from './dataset';
-import {getStorageKey} from './recordKeys';
+import {COMMIT_MARKER_KEY, getStorageKey} from './recordKeys';
 import {parseJson, parseRecord, type Entries} from './serialization';
 
 /** Names the current dataset. Its absence marks a fresh install. */
@@ -12,12 +12,19 @@ export const POINTER_KEY = 'currentDataset';
 const pointerSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   datasetId: z.string().min(1),
+  /** True while the keychain may hold the key of an earlier install. */
+  isKeychainStale: z.boolean(),
 });
 
-export interface DatasetPointer {
-  datasetId: string;
-  /** Unless "stored", the next write also writes the pointer. */
-  status: 'stored' | 'absent' | 'corrupt';
+export type DatasetPointer = Omit<
+  z.infer<typeof pointerSchema>,
+  'formatVersion'
+>;
+
+export interface LoadedPointer {
+  pointer: DatasetPointer;
+  /** False when the stored value is absent or corrupt. */
+  isStored: boolean;
 }
 
 export class NewerFormatError extends Error {
@@ -26,48 +33,44 @@ export class NewerFormatError extends Error {
   }
 }
 
-export function createAbsentPointer(): DatasetPointer {
-  return {datasetId: createId(), status: 'absent'};
+export function createFreshInstallPointer(): DatasetPointer {
+  return {datasetId: createId(), isKeychainStale: true};
 }
 
-export function serializePointer(datasetId: string): Entries {
+/** Returns the entries that make the dataset of pointer current. */
+export function serializePointer(pointer: DatasetPointer): Entries {
   return {
-    [POINTER_KEY]: JSON.stringify({formatVersion: FORMAT_VERSION, datasetId}),
+    [POINTER_KEY]: JSON.stringify({formatVersion: FORMAT_VERSION, ...pointer}),
+    [getStorageKey(pointer.datasetId, COMMIT_MARKER_KEY)]: 'true',
   };
 }
 
 export async function readPointer(
   storage: KeyValueStorage,
-): Promise<DatasetPointer> {
+): Promise<LoadedPointer> {
   const rawValue = (await storage.getMany([POINTER_KEY]))[POINTER_KEY];
   if (typeof rawValue !== 'string') {
-    return createAbsentPointer();
+    return {pointer: createFreshInstallPointer(), isStored: false};
   }
   if (hasNewerFormatVersion(parseJson(rawValue))) {
     throw new NewerFormatError();
   }
   const pointer = parseRecord(rawValue, pointerSchema);
   if (pointer) {
-    return {datasetId: pointer.datasetId, status: 'stored'};
+    return {pointer, isStored: true};
   }
-  const datasetId = inferDatasetId(await storage.getAllKeys());
-  return {datasetId: datasetId ?? createId(), status: 'corrupt'};
+  const datasetId = findNewestCommittedId(await storage.getAllKeys());
+  return {
+    pointer: {datasetId: datasetId ?? createId(), isKeychainStale: false},
+    isStored: false,
+  };
 }
 
-/**
- * Returns the newest complete dataset. A restore writes the settings key last,
- * so an interrupted one has none.
- */
-function inferDatasetId(storageKeys: string[]): string | undefined {
-  const datasetIds = [
-    ...new Set(
-      storageKeys
-        .filter(key => key.includes('/'))
-        .map(key => key.slice(0, key.indexOf('/'))),
-    ),
-  ];
-  const completeIds = datasetIds.filter(datasetId =>
-    storageKeys.includes(getStorageKey(datasetId, 'settings')),
+function findNewestCommittedId(storageKeys: string[]): string | undefined {
+  return max(
+    storageKeys.flatMap(storageKey => {
+      const [datasetId, recordKey] = storageKey.split('/');
+      return recordKey === COMMIT_MARKER_KEY ? datasetId : [];
+    }),
   );
-  return max(completeIds) ?? max(datasetIds);
 }

@@ -4,6 +4,8 @@
 export const TOPIC_PREFIX = 'topic/';
 export const CONTENT_SET_PREFIX = 'contentSet/';
 export const RECOVERY_PREFIX = 'recovery/';
+/** Written with the pointer, so a corrupt pointer can be rebuilt from it. */
+export const COMMIT_MARKER_KEY = 'committed';
 
 export function getTopicKey(topicId: string): string {
   return TOPIC_PREFIX + topicId;

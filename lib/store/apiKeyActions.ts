@@ -14,7 +14,7 @@ const KEY_TEST_PROMPT = 'Reply with one word: OK';
 export type AiResult = {text: string} | {error: GenerationError};
 
 export interface ApiKeyActions {
-  /** Sets settings.apiKeySet from a keychain read. */
+  /** Sets settings.apiKeySet from the keychain, after removing a stale entry. */
   syncApiKeyStatus(): Promise<void>;
   /** Resolves false, and tells the user, when the keychain refuses. */
   saveApiKey(apiKey: string): Promise<boolean>;
@@ -28,7 +28,7 @@ export interface ApiKeyActions {
 }
 
 export function createApiKeyActions(context: StoreContext): ApiKeyActions {
-  const {store, services, i18n} = context;
+  const {store, database, services, i18n} = context;
   const {apiKeyStorage} = services;
   const runExclusive = createMutex();
 
@@ -45,10 +45,34 @@ export function createApiKeyActions(context: StoreContext): ApiKeyActions {
     }
   }
 
+  async function replaceKeychainEntry(apiKey: string | null): Promise<void> {
+    await (apiKey === null
+      ? apiKeyStorage.removeApiKey()
+      : apiKeyStorage.setApiKey(apiKey));
+    database.markKeychainCurrent();
+    setApiKeyStatus(apiKey !== null);
+  }
+
+  /**
+   * iOS keeps the keychain entry of an uninstalled app. Resolves false while
+   * the entry may still be that one.
+   */
+  async function removeStaleEntry(): Promise<boolean> {
+    try {
+      if (await database.isKeychainStale()) {
+        await replaceKeychainEntry(null);
+      }
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
   function readApiKey(): Promise<string | null> {
     return runExclusive(async () => {
       try {
-        const apiKey = await apiKeyStorage.getApiKey();
+        const isEntryCurrent = await removeStaleEntry();
+        const apiKey = isEntryCurrent ? await apiKeyStorage.getApiKey() : null;
         setApiKeyStatus(apiKey !== null);
         return apiKey;
       } catch {
@@ -59,12 +83,7 @@ export function createApiKeyActions(context: StoreContext): ApiKeyActions {
   }
 
   function writeApiKey(apiKey: string | null): Promise<void> {
-    return runExclusive(async () => {
-      await (apiKey === null
-        ? apiKeyStorage.removeApiKey()
-        : apiKeyStorage.setApiKey(apiKey));
-      setApiKeyStatus(apiKey !== null);
-    });
+    return runExclusive(() => replaceKeychainEntry(apiKey));
   }
 
   async function changeApiKey(
@@ -119,7 +138,10 @@ export function createApiKeyActions(context: StoreContext): ApiKeyActions {
     clearKeychain: () => writeApiKey(null),
     async testApiKey() {
       const result = await requestAiText(KEY_TEST_PROMPT);
-      return 'error' in result ? result.error : null;
+      // Gemini filters a request only after it has accepted the key.
+      return 'error' in result && result.error !== 'contentFiltered'
+        ? result.error
+        : null;
     },
     requestAiText,
   };

@@ -12,7 +12,7 @@ import {
 import type {ParsedAnswer} from '../domain/parseAnswer';
 import {exceedsRecordLimit} from '../storage/serialization';
 import type {AnswerReport} from './appState';
-import {selectTopic} from './selectors';
+import {selectIsContentUnloaded, selectTopic} from './selectors';
 import {showToast, type StoreContext} from './storeContext';
 
 export interface AnswerOptions {
@@ -52,12 +52,31 @@ export interface ContentActions {
 }
 
 export function createContentActions(context: StoreContext): ContentActions {
-  const {store, database, i18n} = context;
+  const {store, database, withDatasetLock, i18n} = context;
   const {getState, setState} = store;
 
   function isUnloaded(topicId: string): boolean {
-    const {contentTopicIds, contentSets} = getState();
-    return contentTopicIds.has(topicId) && !contentSets[topicId];
+    return selectIsContentUnloaded(getState(), topicId);
+  }
+
+  async function readContentSet(topicId: string): Promise<boolean> {
+    // An earlier holder of the lock may have loaded or replaced it.
+    if (!isUnloaded(topicId)) {
+      return true;
+    }
+    let contentSet: ContentSet | undefined;
+    try {
+      [contentSet] = await database.readContentSets([topicId]);
+    } catch {
+      return false;
+    }
+    const {contentSets, contentTopicIds} = getState();
+    setState(
+      contentSet
+        ? {contentSets: {...contentSets, [topicId]: contentSet}}
+        : {contentTopicIds: withoutId(contentTopicIds, topicId)},
+    );
+    return true;
   }
 
   function getOrAssembleContentSet(topicId: string): ContentSet | undefined {
@@ -132,36 +151,20 @@ export function createContentActions(context: StoreContext): ContentActions {
     if (!contentSet) {
       return;
     }
-    saveContentSet({...contentSet, ...getChanges(contentSet)}, 'debounced');
+    const isSaved = saveContentSet(
+      {...contentSet, ...getChanges(contentSet)},
+      'debounced',
+    );
     const report = answerReports[topicId];
-    if (report?.undoSnapshot) {
+    if (isSaved && report?.undoSnapshot) {
       // Undo would now discard this edit too.
       setAnswerReport(topicId, {...report, undoSnapshot: null});
     }
   }
 
   return {
-    async loadContentSet(topicId) {
-      if (!isUnloaded(topicId)) {
-        return true;
-      }
-      let contentSet: ContentSet | undefined;
-      try {
-        [contentSet] = await database.readContentSets([topicId]);
-      } catch {
-        return false;
-      }
-      if (!isUnloaded(topicId)) {
-        return true;
-      }
-      const {contentSets, contentTopicIds} = getState();
-      setState(
-        contentSet
-          ? {contentSets: {...contentSets, [topicId]: contentSet}}
-          : {contentTopicIds: withoutId(contentTopicIds, topicId)},
-      );
-      return true;
-    },
+    loadContentSet: async topicId =>
+      !isUnloaded(topicId) || withDatasetLock(() => readContentSet(topicId)),
 
     startManualDraft(topicId) {
       const contentSet = getOrAssembleContentSet(topicId);

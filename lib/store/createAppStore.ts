@@ -2,6 +2,7 @@ import type {i18n as I18n} from 'i18next';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Services} from '../../types/services';
 import {createDatabase} from '../storage/createDatabase';
+import {createMutex} from '../storage/createMutex';
 import {createApiKeyActions, type ApiKeyActions} from './apiKeyActions';
 import {createInitialState, type AppState} from './appState';
 import {createBrandActions, type BrandActions} from './brandActions';
@@ -47,7 +48,13 @@ export function createAppStore(services: Services, i18n: I18n): AppStore {
         corruptRecordCount: state.corruptRecordCount + 1,
       })),
   });
-  const context = {store, database, services, i18n};
+  const context = {
+    store,
+    database,
+    withDatasetLock: createMutex(),
+    services,
+    i18n,
+  };
 
   const apiKeyActions = createApiKeyActions(context);
   const checklistActions = createChecklistActions(context);
@@ -62,8 +69,12 @@ export function createAppStore(services: Services, i18n: I18n): AppStore {
 
   // The reminder names the next topic, so it follows that topic's title.
   store.subscribe((state, previousState) => {
+    // A restore that enables the reminder must ask for permission first, and a
+    // refresh would disable it without asking.
     const isScheduled =
-      state.loadStatus === 'ready' && state.settings.reminderEnabled;
+      state.loadStatus === 'ready' &&
+      state.settings.reminderEnabled &&
+      previousState.settings.reminderEnabled;
     if (
       isScheduled &&
       selectNextTopic(state)?.title !== selectNextTopic(previousState)?.title

@@ -2,6 +2,7 @@ import {lightFormat} from 'date-fns/lightFormat';
 import pick from 'lodash/pick';
 import {sortTopics} from '../domain/topics';
 import {
+  exceedsBackupLimit,
   MAX_BACKUP_BYTE_COUNT,
   parseBackup,
   serializeBackup,
@@ -11,7 +12,7 @@ import {
 import type {ProgressListener} from '../storage/batches';
 import {SINGLETON_NAMES, type Dataset} from '../storage/dataset';
 import type {ApiKeyActions} from './apiKeyActions';
-import {EMPTY_DATA_STATE} from './appState';
+import {EMPTY_DATA_STATE, type DataState} from './appState';
 import type {GenerationActions} from './generationActions';
 import type {ReminderActions} from './reminderActions';
 import {updateSettings, type StoreContext} from './storeContext';
@@ -20,6 +21,7 @@ export type BackupOutcome =
   | 'saved'
   | 'cancelled'
   | 'dataUnreadable'
+  | 'tooLarge'
   | 'saveFailed';
 export type PickError = BackupError | 'tooLarge' | 'fileUnreadable';
 export type DeletionStep = 'storage' | 'apiKey' | 'reminder' | 'files';
@@ -44,7 +46,7 @@ export function createDatasetActions(
   {cancelAllGenerations}: GenerationActions,
   {resetReminder}: ReminderActions,
 ): DatasetActions {
-  const {store, database, services} = context;
+  const {store, database, withDatasetLock, services} = context;
   const {getState, setState} = store;
 
   /** Prefers the state to storage, so a backup includes writes that failed. */
@@ -70,16 +72,48 @@ export function createDatasetActions(
     };
   }
 
+  function replaceDataState(dataState: Partial<DataState>): void {
+    cancelAllGenerations();
+    setState({...EMPTY_DATA_STATE, ...dataState});
+  }
+
+  function restoreStoredData(
+    {data, createdAt}: Backup,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    const settings = {
+      ...data.settings,
+      // These describe this phone, not the one that made the backup.
+      ...pick(
+        getState().settings,
+        'apiKeySet',
+        'reminderNotificationId',
+        'trackingAsked',
+      ),
+      onboardingDone: true,
+      lastBackupAt: createdAt,
+    };
+    const dataState = {
+      ...pick(data, SINGLETON_NAMES),
+      settings,
+      topics: sortTopics(data.topics),
+      contentTopicIds: new Set(data.contentSets.map(({topicId}) => topicId)),
+    };
+    return database.replaceDataset(
+      {...data, settings},
+      {onProgress, onSwitch: () => replaceDataState(dataState)},
+    );
+  }
+
   async function deleteStoredData(): Promise<void> {
-    await database.detachDataset();
-    setState({
-      ...EMPTY_DATA_STATE,
-      settings: {
-        ...EMPTY_DATA_STATE.settings,
-        onboardingDone: true,
-        trackingAsked: true,
-      },
-    });
+    const settings = {
+      ...EMPTY_DATA_STATE.settings,
+      onboardingDone: true,
+      trackingAsked: true,
+    };
+    await withDatasetLock(() =>
+      database.detachDataset({onSwitch: () => replaceDataState({settings})}),
+    );
     await database.removeStaleDatasets();
   }
 
@@ -97,15 +131,20 @@ export function createDatasetActions(
     async exportBackup(onProgress) {
       let dataset: Dataset;
       try {
-        dataset = await collectDataset(onProgress);
+        dataset = await withDatasetLock(() => collectDataset(onProgress));
       } catch {
         return 'dataUnreadable';
       }
       const createdAt = new Date();
       try {
+        const fileText = serializeBackup(dataset, createdAt.toISOString());
+        // Restore would refuse the file, after the user has come to rely on it.
+        if (exceedsBackupLimit(fileText)) {
+          return 'tooLarge';
+        }
         const outcome = await services.files.saveJsonFile(
           `harupost-backup-${lightFormat(createdAt, 'yyyy-MM-dd')}.json`,
-          serializeBackup(dataset, createdAt.toISOString()),
+          fileText,
         );
         if (outcome === 'saved') {
           updateSettings(context, {lastBackupAt: createdAt.toISOString()});
@@ -130,32 +169,10 @@ export function createDatasetActions(
       }
     },
 
-    async restoreBackup({data, createdAt}, onProgress) {
-      cancelAllGenerations();
-      const settings = {
-        ...data.settings,
-        // These describe this phone, not the one that made the backup.
-        ...pick(
-          getState().settings,
-          'apiKeySet',
-          'reminderNotificationId',
-          'trackingAsked',
-        ),
-        onboardingDone: true,
-        lastBackupAt: createdAt,
-      };
+    async restoreBackup(backup, onProgress) {
       let isRestored = true;
       try {
-        await database.replaceDataset({...data, settings}, onProgress);
-        setState({
-          ...EMPTY_DATA_STATE,
-          ...pick(data, SINGLETON_NAMES),
-          settings,
-          topics: sortTopics(data.topics),
-          contentTopicIds: new Set(
-            data.contentSets.map(contentSet => contentSet.topicId),
-          ),
-        });
+        await withDatasetLock(() => restoreStoredData(backup, onProgress));
         await Promise.all([syncApiKeyStatus(), resetReminder()]);
       } catch {
         isRestored = false;
@@ -166,7 +183,6 @@ export function createDatasetActions(
     },
 
     async deleteAllData() {
-      cancelAllGenerations();
       const steps: [DeletionStep, () => Promise<void>][] = [
         ['storage', deleteStoredData],
         ['apiKey', clearKeychain],

@@ -8,6 +8,7 @@ import type {ApiKeyActions} from './apiKeyActions';
 import type {GenerationStatus} from './appState';
 import type {ChecklistActions} from './checklistActions';
 import type {ContentActions} from './contentActions';
+import {selectIsContentUnloaded} from './selectors';
 import {checkWritable, type StoreContext} from './storeContext';
 
 export const TOPIC_LIST_GENERATION_KEY = 'topicList';
@@ -93,7 +94,11 @@ export function createGenerationActions(
   }
 
   return {
-    generateContent(topicId, prompt) {
+    async generateContent(topicId, prompt) {
+      // The answer would be billed, but could not be saved.
+      if (selectIsContentUnloaded(getState(), topicId)) {
+        return false;
+      }
       const textsAtRequest = getCurrentTexts(topicId);
       return runGeneration(topicId, prompt, answerText => {
         if (isEqual(textsAtRequest, getCurrentTexts(topicId))) {

@@ -1,6 +1,5 @@
 import noop from 'lodash/noop';
 import {createTopic, sortTopics} from '../domain/topics';
-import {createMutex} from '../storage/createMutex';
 import {SINGLETON_NAMES} from '../storage/dataset';
 import {NewerFormatError} from '../storage/datasetPointer';
 import type {ApiKeyActions} from './apiKeyActions';
@@ -14,12 +13,11 @@ export interface LoadActions {
 }
 
 export function createLoadActions(
-  {store, database, services, i18n}: StoreContext,
-  {clearKeychain, syncApiKeyStatus}: ApiKeyActions,
+  {store, database, withDatasetLock, services, i18n}: StoreContext,
+  {syncApiKeyStatus}: ApiKeyActions,
   {refreshReminder}: ReminderActions,
 ): LoadActions {
   const {getState, setState} = store;
-  const runExclusive = createMutex();
 
   function needsLoad(parts: DataPart[]): boolean {
     const {loadStatus, unreadableParts} = getState();
@@ -92,27 +90,20 @@ export function createLoadActions(
   }
 
   async function loadStoredData(): Promise<void> {
-    let isFreshInstall = false;
     try {
-      isFreshInstall = await database.isFreshInstall();
+      await database.open();
     } catch (error) {
       if (error instanceof NewerFormatError) {
         setState({loadStatus: 'newerFormat'});
         return;
       }
+      // Any other failure recurs below, where it marks each part unreadable.
     }
     await Promise.all([
       loadParts(SINGLETON_NAMES, loadSingletons),
       loadParts(['topics'], loadTopics),
     ]);
     setState({loadStatus: 'ready'});
-
-    await Promise.allSettled([
-      // iOS keeps the keychain entry of an uninstalled app.
-      isFreshInstall ? clearKeychain() : syncApiKeyStatus(),
-      refreshReminder(),
-      database.flushWrites(),
-    ]);
   }
 
   /** Removes what an earlier run left behind. The next launch retries a failure. */
@@ -130,16 +121,20 @@ export function createLoadActions(
   }
 
   return {
-    loadData: () =>
-      runExclusive(async () => {
-        const isLaunch = getState().loadStatus === 'loading';
-        await loadStoredData();
-        if (isLaunch && getState().loadStatus === 'ready') {
-          await Promise.all([
-            removeLeftovers(),
-            loadTrackingStatus().catch(noop),
-          ]);
-        }
-      }),
+    async loadData() {
+      const isLaunch = getState().loadStatus === 'loading';
+      await withDatasetLock(loadStoredData);
+      if (getState().loadStatus !== 'ready') {
+        return;
+      }
+      await Promise.all([
+        syncApiKeyStatus(),
+        refreshReminder(),
+        database.flushWrites(),
+        ...(isLaunch
+          ? [removeLeftovers(), loadTrackingStatus().catch(noop)]
+          : []),
+      ]);
+    },
   };
 }

@@ -34,6 +34,14 @@ export function selectTopic(
   return getTopicsById(state.topics).get(topicId);
 }
 
+/** True when the topic has a stored content set that has not been read. */
+export function selectIsContentUnloaded(
+  {contentTopicIds, contentSets}: AppState,
+  topicId: string,
+): boolean {
+  return contentTopicIds.has(topicId) && !contentSets[topicId];
+}
+
 export function selectNextTopic(state: AppState): Topic | undefined {
   return selectTopicGroups(state).readyTopics[0];
 }

@@ -4,6 +4,7 @@ import type {Settings} from '../../types/model';
 import type {Services} from '../../types/services';
 import {createId} from '../domain/createId';
 import type {Database} from '../storage/createDatabase';
+import type {RunExclusive} from '../storage/createMutex';
 import type {SingletonName, Singletons} from '../storage/dataset';
 import type {AppState, Toast} from './appState';
 
@@ -11,6 +12,11 @@ import type {AppState, Toast} from './appState';
 export interface StoreContext {
   store: StoreApi<AppState>;
   database: Database;
+  /**
+   * Serializes database reads with restore and "delete all", so that a record
+   * of the replaced dataset never enters the state.
+   */
+  withDatasetLock: RunExclusive;
   services: Services;
   i18n: I18n;
 }
@@ -27,7 +33,8 @@ export function isWritable(
   {store}: StoreContext,
   name: SingletonName,
 ): boolean {
-  return !store.getState().unreadableParts.includes(name);
+  const {loadStatus, unreadableParts} = store.getState();
+  return loadStatus === 'ready' && !unreadableParts.includes(name);
 }
 
 /** Like isWritable, but tells the user when the answer is no. */
@@ -42,7 +49,7 @@ export function checkWritable(
   return true;
 }
 
-/** Returns false and changes nothing when the stored value is unreadable. */
+/** Returns false and changes nothing until the stored value has been read. */
 export function saveSingleton<Name extends SingletonName>(
   context: StoreContext,
   name: Name,

@@ -105,6 +105,8 @@ export const settingsMessages = {
         'This isn’t a HaruPost backup. Choose the file named harupost-backup. Nothing was changed.',
       truncated:
         'This backup is cut off or damaged. Copy or download the file again. Nothing was changed.',
+      wrongEncoding:
+        'This backup was re-saved in a text encoding other than UTF-8. Choose the original file, or save it as UTF-8. Nothing was changed.',
       newerFormat:
         'This backup is from a newer version of HaruPost. Update the app first. Nothing was changed.',
       invalidData:

@@ -101,6 +101,8 @@ export const settingsMessages = {
         '하루포스트 백업 파일이 아니에요. 이름이 harupost-backup으로 시작하는 파일을 골라 주세요. 바뀐 것은 없어요.',
       truncated:
         '백업 파일이 중간에 잘렸거나 손상됐어요. 파일을 다시 받아 주세요. 바뀐 것은 없어요.',
+      wrongEncoding:
+        'UTF-8이 아닌 인코딩으로 다시 저장된 백업이에요. 원본 파일을 고르거나 UTF-8로 저장해 주세요. 바뀐 것은 없어요.',
       newerFormat:
         '더 새로운 버전에서 만든 백업이에요. 앱을 먼저 업데이트해 주세요. 바뀐 것은 없어요.',
       invalidData:

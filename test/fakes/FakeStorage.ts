@@ -33,6 +33,8 @@ export class FakeStorage implements KeyValueStorage {
   /** Makes setMany reject, as on a full disk. */
   shouldFailWrites = false;
   shouldFailRemovals = false;
+  /** Delays the result of a read, which has already taken its values. */
+  readDelayMs = 0;
   writeDelayMs = 0;
 
   /** Every key passed to getMany. */
@@ -54,33 +56,31 @@ export class FakeStorage implements KeyValueStorage {
     return this.remainingWriteCount === 0;
   }
 
-  async getAllKeys(): Promise<string[]> {
-    if (this.isTerminated) {
-      return createPendingPromise();
-    }
-    if (this.shouldFailReads) {
-      throw new Error('Injected failure in getAllKeys');
-    }
-    // SQLite promises no insertion order.
-    return [...this.values.keys()].sort();
+  getAllKeys(): Promise<string[]> {
+    return this.runRead(() => {
+      if (this.shouldFailReads) {
+        throw new Error('Injected failure in getAllKeys');
+      }
+      // SQLite promises no insertion order.
+      return [...this.values.keys()].sort();
+    });
   }
 
-  async getMany(keys: string[]): Promise<Record<string, string | null>> {
-    if (this.isTerminated) {
-      return createPendingPromise();
-    }
-    checkKeyCount(keys);
-    this.readKeys.push(...keys);
-    if (this.shouldFailReads || keys.some(key => this.isKeyUnreadable(key))) {
-      throw new Error('Injected failure in getMany');
-    }
-    return Object.fromEntries(
-      keys.map(key => {
-        const value = this.values.get(key) ?? null;
-        checkValueSize(key, value ?? '');
-        return [key, value];
-      }),
-    );
+  getMany(keys: string[]): Promise<Record<string, string | null>> {
+    return this.runRead(() => {
+      checkKeyCount(keys);
+      this.readKeys.push(...keys);
+      if (this.shouldFailReads || keys.some(key => this.isKeyUnreadable(key))) {
+        throw new Error('Injected failure in getMany');
+      }
+      return Object.fromEntries(
+        keys.map(key => {
+          const value = this.values.get(key) ?? null;
+          checkValueSize(key, value ?? '');
+          return [key, value];
+        }),
+      );
+    });
   }
 
   setMany(entries: Record<string, string>): Promise<void> {
@@ -147,6 +147,17 @@ export class FakeStorage implements KeyValueStorage {
     this.readKeys.length = 0;
     this.writtenBatches.length = 0;
     this.removedKeys.length = 0;
+  }
+
+  private async runRead<Result>(readValues: () => Result): Promise<Result> {
+    if (this.isTerminated) {
+      return createPendingPromise();
+    }
+    const result = readValues();
+    if (this.readDelayMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, this.readDelayMs));
+    }
+    return result;
   }
 
   private async runWrite(applyWrite: () => void): Promise<void> {
