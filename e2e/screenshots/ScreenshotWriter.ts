@@ -77,6 +77,9 @@ export class ScreenshotWriter {
     // The preview's control panel lies below the app.
     await page.evaluate(() => window.scrollTo(0, 0));
     await page.screenshot({
+      animations: 'disabled',
+      // The last tap's ripple would still be fading.
+      style: '[data-paper-ripple] { display: none }',
       path: path.join(this.directory, `${this.filePrefix}-${name}.png`),
     });
   }

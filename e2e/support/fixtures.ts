@@ -18,11 +18,12 @@ function isExternalUrl({protocol, hostname}: URL): boolean {
 export const test = baseTest.extend<Fixtures>({
   language: ['en', {option: true}],
 
-  locale: ({language}, use) => use(language === 'ko' ? 'ko-KR' : 'en-US'),
+  locale: ({language}, provide) =>
+    provide(language === 'ko' ? 'ko-KR' : 'en-US'),
 
-  t: ({language}, use) => use(createI18n(language).t),
+  t: ({language}, provide) => provide(createI18n(language).t),
 
-  async context({context}, use) {
+  async context({context}, provide) {
     const errors: string[] = [];
     context.on('weberror', webError => {
       errors.push(`Page error: ${webError.error().stack}`);
@@ -36,9 +37,10 @@ export const test = baseTest.extend<Fixtures>({
       errors.push(`External request: ${route.request().url()}`);
       return route.abort();
     });
-    await use(context);
+    await provide(context);
     expect(errors).toEqual([]);
   },
 
-  app: ({page, language, t}, use) => use(new AppDriver(page, language, t)),
+  app: ({page, language, t}, provide) =>
+    provide(new AppDriver(page, language, t)),
 });

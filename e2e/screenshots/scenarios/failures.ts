@@ -67,6 +67,28 @@ async function captureStorageFailures({
   await screenshots.capturePages('newer-format', t('storage.newerFormatTitle'));
 }
 
+async function captureRenderFailure({
+  app,
+  t,
+  screenshots,
+}: ScenarioContext): Promise<void> {
+  await app.openSampleShop();
+  await createTodayPosts(app);
+  await app.tapTab(t('result.cards'));
+  await app.page.evaluate(() => {
+    // React logs the error that its boundary catches, which is expected here.
+    console.error = () => {};
+    Object.defineProperty(window.previewApi.services, 'gallery', {
+      get() {
+        throw new Error('Injected failure while rendering the card preview');
+      },
+    });
+  });
+  await app.tap(t('cards.makeImages'));
+  await screenshots.capturePages('render-error', t('recovery.title'));
+}
+
 export const FAILURE_SCENARIOS: Scenarios = {
   'storage failures': captureStorageFailures,
+  'render failure': captureRenderFailure,
 };
