@@ -1,39 +1,30 @@
 import type {ReactElement} from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {countCharacters, type LengthRange} from '../lib/domain/textLimits';
+import type {FormField} from './hooks/useValidatedForm';
 import {TextField, type TextFieldProps} from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues>
+interface FormTextFieldProps
   extends Omit<
     TextFieldProps,
-    'value' | 'onChangeText' | 'characterLimit' | 'error'
+    'value' | 'onChangeText' | 'characterLimit' | 'error' | 'selectionRequest'
   > {
-  control: Control<Values>;
-  name: FieldPathByValue<Values, string>;
+  field: FormField<string>;
   /** The range that the form's schema enforces, for the counter and the error text. */
   lengthRange: LengthRange;
   hasCounter?: boolean;
 }
 
-export function FormTextField<Values extends FieldValues>({
-  control,
-  name,
+export function FormTextField({
+  field,
   lengthRange,
   hasCounter = true,
   ...fieldProps
-}: FormTextFieldProps<Values>): ReactElement {
+}: FormTextFieldProps): ReactElement {
   const {t} = useTranslation();
-  const {field, fieldState} = useController({control, name});
 
   function getErrorMessage(): string {
-    const characterCount = countCharacters(field.value);
-    if (characterCount > lengthRange.max) {
+    if (countCharacters(field.value) > lengthRange.max) {
       return t('validation.tooLong', {max: lengthRange.max});
     }
     return lengthRange.min > 1
@@ -46,7 +37,8 @@ export function FormTextField<Values extends FieldValues>({
       value={field.value}
       onChangeText={field.onChange}
       characterLimit={hasCounter ? lengthRange.max : undefined}
-      error={fieldState.invalid ? getErrorMessage() : undefined}
+      error={field.isInvalid ? getErrorMessage() : undefined}
+      selectionRequest={field.selectionRequest}
       {...fieldProps}
     />
   );

@@ -1,7 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../ConfirmDialog';
+import {DiscardDialog} from '../DiscardDialog';
 
 interface UnsavedChangesGuard {
   discardDialog: ReactNode;
@@ -18,7 +17,6 @@ interface UnsavedChangesGuard {
 export function useUnsavedChangesGuard(
   hasUnsavedChanges: boolean,
 ): UnsavedChangesGuard {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const canLeaveRef = useRef(false);
   const [pendingExit, setPendingExit] = useState<{leave: () => void} | null>(
@@ -40,13 +38,8 @@ export function useUnsavedChangesGuard(
 
   return {
     discardDialog: pendingExit && (
-      <ConfirmDialog
-        isDestructive
-        title={t('unsaved.title')}
-        message={t('unsaved.message')}
-        cancelLabel={t('unsaved.keepEditing')}
-        confirmLabel={t('common.discard')}
-        onConfirm={() => leaveUnguarded(pendingExit.leave)}
+      <DiscardDialog
+        onDiscard={() => leaveUnguarded(pendingExit.leave)}
         onClose={() => setPendingExit(null)}
       />
     ),

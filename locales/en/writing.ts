@@ -65,6 +65,7 @@ export const writingMessages = {
     runningHint:
       'This can take up to a minute. If you leave this screen, the answer is still saved.',
     postsReady: 'Gemini’s answer is ready',
+    topicsFailed: 'Gemini didn’t suggest topics',
     postsFailed: 'Gemini didn’t write your posts',
     topicsReady: 'Your topics are ready to choose',
     errors: {

@@ -62,6 +62,7 @@ export const writingMessages = {
     running: 'Gemini가 쓰고 있어요…',
     runningHint: '길면 1분쯤 걸려요. 다른 화면으로 가도 답변은 저장돼요.',
     postsReady: 'Gemini의 답변이 도착했어요',
+    topicsFailed: 'Gemini가 주제를 추천하지 못했어요',
     postsFailed: 'Gemini가 글을 쓰지 못했어요',
     topicsReady: '추천 주제가 도착했어요',
     errors: {

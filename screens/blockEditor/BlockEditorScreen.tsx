@@ -1,6 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
+import pick from 'lodash/pick';
 import {useState, type ReactElement} from 'react';
-import {useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
 import {ChoiceGroup} from '../../components/ChoiceGroup';
@@ -9,6 +8,7 @@ import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {FormScrollView} from '../../components/FormScrollView';
 import {FormTextField} from '../../components/FormTextField';
 import {useUnsavedChangesGuard} from '../../components/hooks/useUnsavedChangesGuard';
+import {useValidatedForm} from '../../components/hooks/useValidatedForm';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {blockFormSchema} from '../../lib/domain/formSchemas';
 import {TEXT_LIMITS} from '../../lib/domain/textLimits';
@@ -37,34 +37,31 @@ export function BlockEditorScreen({
     state.blocks.find(candidate => candidate.id === blockId),
   );
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const [selectionRequest, setSelectionRequest] = useState(
-    route.params?.selection,
+  const {isDirty, getField, submitForm} = useValidatedForm(
+    blockFormSchema,
+    block ? pick(block, 'text', 'position', 'frequency') : EMPTY_BLOCK,
+    saveValues,
+    route.params?.selection && {name: 'text', range: route.params.selection},
   );
-  const {control, handleSubmit, formState} = useForm<BlockFormValues>({
-    resolver: zodResolver(blockFormSchema),
-    defaultValues: block ?? EMPTY_BLOCK,
-  });
-  const text = useWatch({control, name: 'text'});
-  const position = useController({control, name: 'position'}).field;
-  const frequency = useController({control, name: 'frequency'}).field;
-  const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(
-    formState.isDirty,
-  );
+  const text = getField('text');
+  const position = getField('position');
+  const frequency = getField('frequency');
+  const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(isDirty);
 
   function leaveWithToast(message: string): void {
     showToast(message);
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit(values =>
+  function saveValues(values: BlockFormValues): void {
     saveAndLeave(
       () =>
         blockId
           ? updateBlock(blockId, values)
           : addBlock({...values, enabled: true}),
       () => leaveWithToast(t('blocks.saved')),
-    ),
-  );
+    );
+  }
 
   return (
     <ScreenLayout
@@ -87,14 +84,14 @@ export function BlockEditorScreen({
         <FormTextField
           multiline
           autoFocus={!blockId}
-          control={control}
-          name="text"
+          field={text}
           lengthRange={TEXT_LIMITS.blockText}
           label={t('blocks.text')}
           placeholder={t('blocks.textPlaceholder')}
-          selectionRequest={selectionRequest}
         />
-        <ClaimNotice sources={[{text, onSelect: setSelectionRequest}]} />
+        <ClaimNotice
+          sources={[{text: text.value, onSelect: text.selectRange}]}
+        />
         <ChoiceGroup
           label={t('blocks.position')}
           hint={t(`blocks.positionHints.${position.value}`)}

@@ -1,6 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
 import {AppText} from '../../components/AppText';
@@ -9,6 +7,7 @@ import {ChoiceGroup} from '../../components/ChoiceGroup';
 import {FormScrollView} from '../../components/FormScrollView';
 import {FormTextField} from '../../components/FormTextField';
 import {useUnsavedChangesGuard} from '../../components/hooks/useUnsavedChangesGuard';
+import {useValidatedForm} from '../../components/hooks/useValidatedForm';
 import {Notice} from '../../components/Notice';
 import {RowPanel} from '../../components/Panel';
 import {ReadOnlyScreen} from '../../components/ReadOnlyScreen';
@@ -50,24 +49,23 @@ function BrandForm({
   const {t} = useTranslation();
   const {saveProfile, showToast} = useActions();
   const profile = useAppState(state => state.profile);
-  const {control, handleSubmit, formState} = useForm<ProfileFields>({
-    resolver: zodResolver(profileFormSchema),
-    defaultValues: profile ?? EMPTY_PROFILE,
-  });
-  const tone = useController({control, name: 'tone'}).field;
-  const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(
-    formState.isDirty,
+  const {isDirty, getField, submitForm} = useValidatedForm(
+    profileFormSchema,
+    profile ?? EMPTY_PROFILE,
+    saveFields,
   );
+  const tone = getField('tone');
+  const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(isDirty);
 
-  const submitForm = handleSubmit(fields =>
+  function saveFields(fields: ProfileFields): void {
     saveAndLeave(
       () => saveProfile(fields),
       () => {
         showToast(t('brand.saved'));
         navigation.popTo('Tabs', {screen: 'Home'});
       },
-    ),
-  );
+    );
+  }
 
   return (
     <ScreenLayout
@@ -80,16 +78,14 @@ function BrandForm({
           <AppText isMuted>{t('brand.description')}</AppText>
         )}
         <FormTextField
-          control={control}
-          name="name"
+          field={getField('name')}
           lengthRange={TEXT_LIMITS.businessName}
           hasCounter={false}
           label={t('brand.name')}
           placeholder={t('brand.namePlaceholder')}
         />
         <FormTextField
-          control={control}
-          name="industry"
+          field={getField('industry')}
           lengthRange={TEXT_LIMITS.industry}
           hasCounter={false}
           label={t('brand.industry')}
@@ -97,16 +93,14 @@ function BrandForm({
         />
         <FormTextField
           multiline
-          control={control}
-          name="intro"
+          field={getField('intro')}
           lengthRange={TEXT_LIMITS.brandIntro}
           label={t('brand.intro')}
           placeholder={t('brand.introPlaceholder')}
           hint={t('brand.introHint', {min: TEXT_LIMITS.brandIntro.min})}
         />
         <FormTextField
-          control={control}
-          name="audience"
+          field={getField('audience')}
           lengthRange={TEXT_LIMITS.audience}
           hasCounter={false}
           label={t('brand.audience')}

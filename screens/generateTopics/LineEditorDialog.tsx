@@ -1,12 +1,11 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {DialogModal} from '../../components/AppDialog';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {DiscardDialog} from '../../components/DiscardDialog';
 import {FormTextField} from '../../components/FormTextField';
+import {useValidatedForm} from '../../components/hooks/useValidatedForm';
 import {topicFormSchema} from '../../lib/domain/formSchemas';
 import {TEXT_LIMITS} from '../../lib/domain/textLimits';
 import {SPACING} from '../../styles/tokens';
@@ -18,7 +17,6 @@ interface LineEditorDialogProps {
 }
 
 export function LineEditorDialog(props: LineEditorDialogProps): ReactElement {
-  const {t} = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <>
@@ -29,13 +27,8 @@ export function LineEditorDialog(props: LineEditorDialogProps): ReactElement {
         />
       </Portal>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          isDestructive
-          title={t('unsaved.title')}
-          message={t('unsaved.message')}
-          cancelLabel={t('unsaved.keepEditing')}
-          confirmLabel={t('common.discard')}
-          onConfirm={props.onClose}
+        <DiscardDialog
+          onDiscard={props.onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
@@ -50,19 +43,19 @@ function LineEditorForm({
   onConfirmDiscard,
 }: LineEditorDialogProps & {onConfirmDiscard: () => void}): ReactElement {
   const {t} = useTranslation();
-  const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(topicFormSchema),
-    defaultValues: {title: initialTitle},
-  });
-  const submitForm = handleSubmit(({title}) => {
-    onSave(title);
-    onClose();
-  });
+  const {isDirty, getField, submitForm} = useValidatedForm(
+    topicFormSchema,
+    {title: initialTitle},
+    ({title}) => {
+      onSave(title);
+      onClose();
+    },
+  );
   return (
     <DialogModal
       title={t('checklist.editTitle')}
       // The back button or a stray tap outside must not discard typed text.
-      onDismiss={formState.isDirty ? onConfirmDiscard : onClose}
+      onDismiss={isDirty ? onConfirmDiscard : onClose}
       buttons={[
         {label: t('common.cancel'), variant: 'tonal', onPress: onClose},
         {label: t('common.save'), onPress: submitForm},
@@ -73,11 +66,10 @@ function LineEditorForm({
           multiline
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
-          control={control}
-          name="title"
+          field={getField('title')}
           lengthRange={TEXT_LIMITS.topicTitle}
           label={t('topics.titleLabel')}
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={submitForm}
         />
       </View>
     </DialogModal>

@@ -4,7 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {GenerationStatusView} from '../../components/answers/GenerationStatusView';
 import {PasteStep} from '../../components/answers/PasteStep';
 import {PromptStep} from '../../components/answers/PromptStep';
-import {useGenerationMode} from '../../components/answers/useGenerationMode';
+import {
+  isGenerationError,
+  useGenerationMode,
+} from '../../components/answers/useGenerationMode';
 import {usePasteBox} from '../../components/answers/usePasteBox';
 import {AppBar} from '../../components/AppBar';
 import {FormScrollView} from '../../components/FormScrollView';
@@ -16,7 +19,7 @@ import {readTopicAnswer} from '../../lib/domain/pastedAnswers';
 import {buildTopicPrompt} from '../../lib/domain/prompts/buildPrompts';
 import {MAX_GENERATED_TOPIC_COUNT} from '../../lib/domain/textLimits';
 import {TOPIC_LIST_GENERATION_KEY} from '../../lib/store/generationActions';
-import {useActions, useAppState} from '../../lib/store/hooks';
+import {useActions, useAppState, useAppStore} from '../../lib/store/hooks';
 import {useLanguage} from '../../locales/useLanguage';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {SPACING} from '../../styles/tokens';
@@ -32,6 +35,7 @@ export function TopicRequestForm({
   const {t} = useTranslation();
   const language = useLanguage();
   const rootNavigation = useRootNavigation();
+  const {store} = useAppStore();
   const {addChecklistLines, generateTopics, showToast} = useActions();
   const topics = useAppState(state => state.topics);
   const mode = useGenerationMode(TOPIC_LIST_GENERATION_KEY);
@@ -48,14 +52,18 @@ export function TopicRequestForm({
 
   async function generateChecklist(): Promise<void> {
     const isSaved = prompt !== null && (await generateTopics(prompt));
-    if (
-      isSaved &&
-      rootNavigation.getCurrentRoute()?.name !== 'GenerateTopics'
-    ) {
-      showToast(t('generation.topicsReady'), {
-        label: t('common.open'),
-        onPress: () => rootNavigation.navigate('GenerateTopics'),
-      });
+    const hasFailed = isGenerationError(
+      store.getState().generationStatuses[TOPIC_LIST_GENERATION_KEY],
+    );
+    const hasLeft = rootNavigation.getCurrentRoute()?.name !== 'GenerateTopics';
+    if (hasLeft && (isSaved || hasFailed)) {
+      showToast(
+        t(isSaved ? 'generation.topicsReady' : 'generation.topicsFailed'),
+        {
+          label: t('common.open'),
+          onPress: () => rootNavigation.navigate('GenerateTopics'),
+        },
+      );
     }
   }
 

@@ -1,11 +1,10 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
 import {FormScrollView} from '../../components/FormScrollView';
 import {FormTextField} from '../../components/FormTextField';
 import {useUnsavedChangesGuard} from '../../components/hooks/useUnsavedChangesGuard';
+import {useValidatedForm} from '../../components/hooks/useValidatedForm';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {topicFormSchema} from '../../lib/domain/formSchemas';
 import {TEXT_LIMITS} from '../../lib/domain/textLimits';
@@ -30,13 +29,12 @@ export function TopicEditorScreen({
     title: string;
     topics: Topic[];
   } | null>(null);
-  const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(topicFormSchema),
-    defaultValues: {title: topic?.title ?? ''},
-  });
-  const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(
-    formState.isDirty,
+  const {isDirty, getField, submitForm} = useValidatedForm(
+    topicFormSchema,
+    {title: topic?.title ?? ''},
+    checkTitle,
   );
+  const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(isDirty);
 
   function saveTitle(title: string): void {
     setOverlap(null);
@@ -51,7 +49,7 @@ export function TopicEditorScreen({
     });
   }
 
-  const submitForm = handleSubmit(({title}) => {
+  function checkTitle({title}: {title: string}): void {
     // The second tap of a double tap would find the topic that the first saved.
     if (!navigation.isFocused()) {
       return;
@@ -65,7 +63,7 @@ export function TopicEditorScreen({
     } else {
       saveTitle(title);
     }
-  });
+  }
 
   return (
     <ScreenLayout
@@ -82,13 +80,12 @@ export function TopicEditorScreen({
           multiline
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
-          control={control}
-          name="title"
+          field={getField('title')}
           lengthRange={TEXT_LIMITS.topicTitle}
           label={t('topics.titleLabel')}
           placeholder={t('topics.titlePlaceholder')}
           hint={t('topics.titleHint')}
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={submitForm}
         />
       </FormScrollView>
       {discardDialog}
