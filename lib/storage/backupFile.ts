@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {countUtf8Bytes} from './countUtf8Bytes';
+import {countUtf8Bytes} from '../domain/countUtf8Bytes';
 import {
   datasetSchema,
   FORMAT_VERSION,

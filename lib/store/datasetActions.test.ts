@@ -93,7 +93,7 @@ describe('exportBackup', () => {
       createRecords(count, blogText),
     );
 
-    expect(await actions.exportBackup()).toBe('tooLarge');
+    expect(await actions.exportBackup()).toBe('dataTooLarge');
     expect(services.files.savedFiles).toEqual([]);
   });
 });

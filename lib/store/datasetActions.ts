@@ -21,7 +21,7 @@ export type BackupOutcome =
   | 'saved'
   | 'cancelled'
   | 'dataUnreadable'
-  | 'tooLarge'
+  | 'dataTooLarge'
   | 'saveFailed';
 export type PickError = BackupError | 'tooLarge' | 'fileUnreadable';
 export type DeletionStep = 'storage' | 'apiKey' | 'reminder' | 'files';
@@ -140,7 +140,7 @@ export function createDatasetActions(
         const fileText = serializeBackup(dataset, createdAt.toISOString());
         // Restore would refuse the file, after the user has come to rely on it.
         if (exceedsBackupLimit(fileText)) {
-          return 'tooLarge';
+          return 'dataTooLarge';
         }
         const outcome = await services.files.saveJsonFile(
           `harupost-backup-${lightFormat(createdAt, 'yyyy-MM-dd')}.json`,

@@ -117,6 +117,8 @@ export const settingsMessages = {
         'Couldn’t read the file. Download it to this phone and try again. Nothing was changed.',
       restoreFailed:
         'Couldn’t write the backup to this phone. Check your free storage. Nothing was changed.',
+      dataTooLarge:
+        'Your data is over the backup limit of {{max}} MB. Delete some old topics and try again.',
       dataUnreadable:
         'Some of your data couldn’t be loaded, so no backup was made. Try again.',
       saveFailed:

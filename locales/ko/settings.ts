@@ -112,6 +112,8 @@ export const settingsMessages = {
         '파일을 읽지 못했어요. 휴대폰에 내려받은 뒤 다시 시도해 주세요. 바뀐 것은 없어요.',
       restoreFailed:
         '복원하지 못했어요. 저장 공간을 확인해 주세요. 바뀐 것은 없어요.',
+      dataTooLarge:
+        '데이터가 {{max}}MB를 넘어 백업할 수 없어요. 오래된 주제를 정리한 뒤 다시 시도해 주세요.',
       dataUnreadable:
         '일부 데이터를 불러오지 못해 백업하지 않았어요. 다시 시도해 주세요.',
       saveFailed:

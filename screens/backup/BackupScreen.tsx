@@ -21,6 +21,7 @@ import {RestoreDialog} from './RestoreDialog';
 type BackupScreenError =
   | PickError
   | 'dataUnreadable'
+  | 'dataTooLarge'
   | 'saveFailed'
   | 'restoreFailed';
 

@@ -2,27 +2,25 @@ import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {LoadedAdBanner} from '../fakes/FakeAdBanner';
 import {
-  createReadyTopics,
   deleteAllData,
-  getButton,
-  getHeading,
   pasteTopicList,
   pickReminderTime,
-  readStoredData,
-  readStoredTitles,
   renderTab,
   saveTopicTitle,
-  setUpScreenTests,
   toggleReminder,
 } from '../support/planningActions';
+import {getButton, getHeading} from '../support/queries';
 import {
   createAnswerText,
   createContentSet,
   createReadyTopic,
+  createReadyTopics,
   createSettings,
   PROFILE,
 } from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {readStoredData, readStoredTitles} from '../support/storedData';
+import {setUpScreenTests} from '../support/systemEvents';
 import {
   enterText,
   pressButton,

@@ -5,6 +5,7 @@ import {
   createReadyTopic,
 } from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {setUpScreenTests} from '../support/systemEvents';
 import {pressButton, pressTab} from '../support/userActions';
 import {
   getCardSlot,
@@ -19,9 +20,7 @@ import {
 
 const CARD_INDEXES = [1, 2, 3, 4, 5, 6];
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 afterEach(() => {
   jest.restoreAllMocks();

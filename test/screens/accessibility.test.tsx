@@ -3,11 +3,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import {
-  getMarchDate,
-  pasteTopicList,
-  setUpScreenTests,
-} from '../support/planningActions';
+import {pasteTopicList} from '../support/planningActions';
 import {
   createBlock,
   createContentSet,
@@ -15,6 +11,7 @@ import {
   createUsedTopic,
 } from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {getMarchDate, setUpScreenTests} from '../support/systemEvents';
 import {pressButton, pressTab} from '../support/userActions';
 
 setUpScreenTests();

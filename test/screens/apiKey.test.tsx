@@ -1,14 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  changeAppState,
-  getButton,
-  queryButton,
-  renderTab,
-  setUpScreenTests,
-} from '../support/planningActions';
+import {renderTab} from '../support/planningActions';
+import {getButton, queryButton} from '../support/queries';
 import {createSettings} from '../support/records';
 import {advanceTime} from '../support/renderApp';
+import {changeAppState, setUpScreenTests} from '../support/systemEvents';
 import {
   enterText,
   getInput,

@@ -5,21 +5,23 @@ import {POINTER_KEY} from '../../lib/storage/datasetPointer';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {LoadedAdBanner} from '../fakes/FakeAdBanner';
 import {
-  createReadyTopics,
-  createServicesWithData,
-  getButton,
-  getHeading,
-  pressAndroidBack,
-  queryButton,
-  readStoredTitles,
   renderTab,
   saveTopicTitle,
-  setPlatform,
-  setUpScreenTests,
   toggleReminder,
 } from '../support/planningActions';
-import {createContentSet, createReadyTopic} from '../support/records';
+import {getButton, getHeading, queryButton} from '../support/queries';
+import {
+  createContentSet,
+  createReadyTopic,
+  createReadyTopics,
+} from '../support/records';
 import {advanceTime, renderApp} from '../support/renderApp';
+import {createServicesWithData, readStoredTitles} from '../support/storedData';
+import {
+  pressAndroidBack,
+  setPlatform,
+  setUpScreenTests,
+} from '../support/systemEvents';
 import {
   enterText,
   getInput,

@@ -9,27 +9,24 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../fakes/createFakeServices';
-import {
-  createReadyTopics,
-  getButton,
-  getHeading,
-  getMarchDate,
-  pressAndroidBack,
-  queryButton,
-  readStoredData,
-  readStoredTitles,
-  renderTab,
-  setUpScreenTests,
-} from '../support/planningActions';
+import {renderTab} from '../support/planningActions';
+import {getButton, getHeading, queryButton} from '../support/queries';
 import {
   createBlock,
   createContentSet,
   createDataset,
   createReadyTopic,
+  createReadyTopics,
   createSettings,
   PROFILE,
 } from '../support/records';
 import {advanceTime, restartApp} from '../support/renderApp';
+import {readStoredData, readStoredTitles} from '../support/storedData';
+import {
+  getMarchDate,
+  pressAndroidBack,
+  setUpScreenTests,
+} from '../support/systemEvents';
 import {pressButton} from '../support/userActions';
 
 const WRITE_DELAY_MS = 100;

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createAnswerText, createBlock} from '../support/records';
+import {setUpScreenTests} from '../support/systemEvents';
 import {getInput, pressButton, pressTab} from '../support/userActions';
 import {
   createDraftData,
@@ -21,9 +22,7 @@ const BLOCKS = [
 ];
 const THIRD_BLOCK = createBlock('Book online.', {frequency: 'third'});
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 test('the blog takes each enabled block at its position', async () => {
   await openCreate({blocks: BLOCKS});

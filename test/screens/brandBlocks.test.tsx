@@ -1,18 +1,18 @@
 import {screen} from '@testing-library/react-native';
 import {createBlock} from '../support/records';
 import {restartApp} from '../support/renderApp';
-import {enterText, pressButton, pressControl} from '../support/userActions';
+import {setUpScreenTests} from '../support/systemEvents';
 import {
-  doublePressButton,
-  openBlockList,
-  renderBlockList,
-} from '../support/writingActions';
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+} from '../support/userActions';
+import {openBlockList, renderBlockList} from '../support/writingActions';
 
 const BLOCK = createBlock('Book online.');
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 describe('adding', () => {
   test('lists a new block under its position, with its frequency', async () => {
@@ -48,7 +48,7 @@ describe('adding', () => {
     await pressButton('Add block');
     await enterText('Text', 'Parking is free.');
 
-    await doublePressButton('Save');
+    await pressButtonTwice('Save');
 
     expect(screen.getAllByText('Parking is free.')).toHaveLength(1);
   });

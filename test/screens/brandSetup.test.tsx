@@ -1,22 +1,23 @@
 import {screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {PROFILE} from '../support/records';
 import {renderApp, restartApp} from '../support/renderApp';
+import {setUpScreenTests} from '../support/systemEvents';
 import {
   enterText,
   getInput,
   pressButton,
+  pressButtonTwice,
   pressControl,
   pressTab,
 } from '../support/userActions';
-import {doublePressButton, openCreate, TOPIC} from '../support/writingActions';
+import {openCreate, TOPIC} from '../support/writingActions';
 
 const INDUSTRY = 'Industry (required)';
 const INTRO = 'Introduction (required)';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 async function openEmptyForm() {
   const services = await renderApp({data: {profile: null}});
@@ -68,6 +69,18 @@ describe('validation', () => {
     expect(screen.getByText('Brand saved')).toBeOnTheScreen();
   });
 
+  test('focuses the first invalid field', async () => {
+    await openEmptyForm();
+    await enterText(INDUSTRY, 'Bakery');
+    const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+    await pressButton('Save');
+
+    expect(
+      focusInput.mock.contexts.map(input => input.props['aria-label']),
+    ).toEqual([INTRO]);
+  });
+
   test('removes an error as soon as its field is valid', async () => {
     await openEmptyForm();
     await pressButton('Save');
@@ -106,7 +119,7 @@ describe('saving', () => {
     const {storage} = await openEmptyForm();
     await fillRequiredFields();
 
-    await doublePressButton('Save');
+    await pressButtonTwice('Save');
 
     expect(storage.writtenBatches).toHaveLength(1);
   });

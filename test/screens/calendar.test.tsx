@@ -1,14 +1,13 @@
 import {screen} from '@testing-library/react-native';
+import {renderTab} from '../support/planningActions';
+import {getControlNames, getHeading} from '../support/queries';
 import {
+  createContentSet,
   createReadyTopics,
-  getControlNames,
-  getHeading,
-  getMarchDate,
-  renderTab,
-  setUpScreenTests,
-} from '../support/planningActions';
-import {createContentSet, createUsedTopic} from '../support/records';
+  createUsedTopic,
+} from '../support/records';
 import {advanceTime} from '../support/renderApp';
+import {getMarchDate, setUpScreenTests} from '../support/systemEvents';
 import {pressButton, pressControl} from '../support/userActions';
 
 setUpScreenTests();

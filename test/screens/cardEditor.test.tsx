@@ -1,8 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {enterText, pressButton, pressTab} from '../support/userActions';
+import {setUpScreenTests} from '../support/systemEvents';
+import {
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  pressTab,
+} from '../support/userActions';
 import {
   createCards,
-  doublePressButton,
   getCardSlot,
   getInputText,
   openCard,
@@ -12,9 +17,7 @@ import {
   reopenDraftAfterRestart,
 } from '../support/writingActions';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 test('the preview draws the title as it is typed', async () => {
   await openCardsTab();
@@ -69,7 +72,7 @@ test('a double tap on Done closes only the editor', async () => {
   await openCardsTab();
   await openCard(2);
 
-  await doublePressButton('Done');
+  await pressButtonTwice('Done');
 
   expect(screen.getByRole('tab', {name: 'Cards'})).toBeSelected();
 });

@@ -6,12 +6,17 @@ import {
 import {LoadedAdBanner} from '../fakes/FakeAdBanner';
 import {FakeGallery} from '../fakes/FakeGallery';
 import {advanceTime} from '../support/renderApp';
-import {enterText, pressButton, pressTab} from '../support/userActions';
+import {setUpScreenTests} from '../support/systemEvents';
+import {
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  pressTab,
+} from '../support/userActions';
 import {
   captureNextCard,
   captureRemainingCards,
   createCards,
-  doublePressButton,
   makeImages,
   openCard,
   openCardsTab,
@@ -23,9 +28,7 @@ import {
 const EMPTY_CARD = {title: '', body: ' '};
 const FAILURE_MESSAGE = /^Couldn’t make the images/;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 /** Returns, for each later capture, the text of the stages mounted during it. */
 function recordCapturedTexts({imageCapture}: FakeServices) {
@@ -87,7 +90,7 @@ describe('making images', () => {
   test('runs once on a double tap', async () => {
     const {sharing} = await openCardsTab();
 
-    await doublePressButton('Make images');
+    await pressButtonTwice('Make images');
     await captureRemainingCards();
 
     expect(sharing.sharedImageBatches).toHaveLength(1);
@@ -239,7 +242,7 @@ describe('"Save to gallery"', () => {
     const gallery = new FakeGallery();
     const {files} = await makeImagesWithGallery(gallery);
 
-    await doublePressButton('Save to gallery');
+    await pressButtonTwice('Save to gallery');
 
     expect(gallery.savedImageUris).toEqual(files.cachedImageUris);
     expect(screen.getByText(/^6 images saved/)).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import {TextInput} from 'react-native';
 import {claimCategories} from '../../locales/en/claimCategories';
 import {createBlock} from '../support/records';
 import {advanceTime} from '../support/renderApp';
+import {setUpScreenTests} from '../support/systemEvents';
 import {
   enterText,
   getInput,
@@ -21,9 +22,7 @@ const PHRASE = 'the lowest price';
 const CLAIM_TEXT = `Our beans have ${PHRASE}.`;
 const NOTICE_NAME = /phrases? to check/;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 afterEach(() => {
   jest.restoreAllMocks();

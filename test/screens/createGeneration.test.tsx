@@ -4,10 +4,15 @@ import type {Dataset} from '../../lib/storage/dataset';
 import type {FakeServices} from '../fakes/createFakeServices';
 import {createAnswerText} from '../support/records';
 import {advanceTime} from '../support/renderApp';
-import {enterText, pressButton, pressTab} from '../support/userActions';
+import {changeAppState, setUpScreenTests} from '../support/systemEvents';
+import {
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  pressTab,
+} from '../support/userActions';
 import {
   createDraftData,
-  doublePressButton,
   getInputText,
   openCreateWithKey,
   reopenDraftAfterRestart,
@@ -17,9 +22,7 @@ import {
 const PROGRESS_TEXT = 'Gemini is writing…';
 const PROMPT_TITLE = 'Copy this prompt into your AI chat';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 async function startPendingGeneration(data: Partial<Dataset> = {}) {
   const services = await openCreateWithKey(data);
@@ -56,6 +59,15 @@ describe('generating', () => {
     expect(screen.getByRole('button', {name: 'Generate'})).toBeBusy();
   });
 
+  test('calls a connection lost in the background an interruption', async () => {
+    const services = await startPendingGeneration();
+    await changeAppState('background');
+
+    await rejectGeneration(services, 'noConnection');
+
+    expect(screen.getByText('Request interrupted')).toBeOnTheScreen();
+  });
+
   test('opens a complete answer without a warning', async () => {
     const services = await startPendingGeneration();
 
@@ -78,7 +90,7 @@ describe('generating', () => {
     const {aiClient} = await openCreateWithKey();
     aiClient.deferResponses();
 
-    await doublePressButton('Generate');
+    await pressButtonTwice('Generate');
 
     expect(aiClient.prompts).toEqual([expect.stringContaining(TOPIC.title)]);
   });

@@ -1,19 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {createAnswerText, PROFILE} from '../support/records';
-import {enterText, pressButton} from '../support/userActions';
+import {setUpScreenTests} from '../support/systemEvents';
+import {enterText, pressButton, pressButtonTwice} from '../support/userActions';
 import {
   createDraftData,
-  doublePressButton,
   getInputText,
   openCreate,
   submitAnswer,
   TOPIC,
 } from '../support/writingActions';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 test('offers no generation without a key', async () => {
   await openCreate();
@@ -59,7 +57,7 @@ test('"Open draft" opens the existing text', async () => {
 test('a double tap on "Write it myself" opens one Result screen', async () => {
   await openCreate();
 
-  await doublePressButton('Write it myself');
+  await pressButtonTwice('Write it myself');
   await pressButton('Back');
 
   expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();

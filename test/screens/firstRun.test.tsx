@@ -1,12 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  createServicesWithData,
-  getHeading,
-  queryButton,
-  setUpScreenTests,
-} from '../support/planningActions';
+import {getHeading, queryButton} from '../support/queries';
 import {renderApp, restartApp} from '../support/renderApp';
+import {createServicesWithData} from '../support/storedData';
+import {setUpScreenTests} from '../support/systemEvents';
 import {pressButton} from '../support/userActions';
 
 setUpScreenTests();

@@ -2,27 +2,26 @@ import {screen} from '@testing-library/react-native';
 import range from 'lodash/range';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {
-  createReadyTopics,
   deleteAllData,
+  pasteTopicList,
+  renderTab,
+  saveTopicTitle,
+} from '../support/planningActions';
+import {
   getButton,
   getControlNames,
   getHeading,
-  pasteTopicList,
-  pressAndroidBack,
-  pressButtonTwice,
   queryButton,
-  readStoredData,
-  readStoredTitles,
-  renderTab,
-  saveTopicTitle,
-  setUpScreenTests,
-} from '../support/planningActions';
-import {PROFILE} from '../support/records';
+} from '../support/queries';
+import {createReadyTopics, PROFILE} from '../support/records';
 import {advanceTime, restartApp} from '../support/renderApp';
+import {readStoredData, readStoredTitles} from '../support/storedData';
+import {pressAndroidBack, setUpScreenTests} from '../support/systemEvents';
 import {
   enterText,
   getInput,
   pressButton,
+  pressButtonTwice,
   pressControl,
   pressTab,
 } from '../support/userActions';
@@ -290,6 +289,18 @@ describe('in-app mode', () => {
     await pressButton('Open');
 
     expect(getControlNames('checkbox')).toEqual(['Latte art']);
+  });
+
+  test('a failure after leaving is announced and leads to its cause', async () => {
+    const {aiClient} = await openWithKey();
+    await pressButton('Generate');
+    await pressButton('Close');
+
+    aiClient.rejectPending('quotaReached');
+    await advanceTime();
+    await pressButton('Open');
+
+    expect(screen.getByText('Quota reached')).toBeOnTheScreen();
   });
 
   test('an answer that arrives after "Delete all data" is dropped', async () => {

@@ -1,21 +1,23 @@
 import {screen} from '@testing-library/react-native';
 import {
-  changeAppState,
-  createReadyTopics,
   getButton,
   getControlNames,
   getHeading,
-  getMarchDate,
   queryButton,
-  setUpScreenTests,
-} from '../support/planningActions';
+} from '../support/queries';
 import {
   createContentSet,
   createReadyTopic,
+  createReadyTopics,
   createSettings,
   createUsedTopic,
 } from '../support/records';
 import {advanceTime, renderApp} from '../support/renderApp';
+import {
+  changeAppState,
+  getMarchDate,
+  setUpScreenTests,
+} from '../support/systemEvents';
 import {pressButton} from '../support/userActions';
 
 const TITLES = ['Latte art', 'Cold brew', 'Gift ideas', 'Our team', 'Decaf'];

@@ -1,15 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  changeAppState,
-  createReadyTopics,
-  getButton,
-  getControlNames,
-  renderTab,
-  setUpScreenTests,
-} from '../support/planningActions';
-import {createSettings, PROFILE} from '../support/records';
+import {renderTab} from '../support/planningActions';
+import {getButton, getControlNames} from '../support/queries';
+import {createReadyTopics, createSettings, PROFILE} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {changeAppState, setUpScreenTests} from '../support/systemEvents';
 
 const KOREAN_DATA = {
   profile: {...PROFILE, name: '모퉁이 커피'},

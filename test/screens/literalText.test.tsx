@@ -5,6 +5,7 @@ import {
   createReadyTopic,
   PROFILE,
 } from '../support/records';
+import {setUpScreenTests} from '../support/systemEvents';
 import {enterText, pressButton, pressTab} from '../support/userActions';
 import {
   getCardSlot,
@@ -19,9 +20,7 @@ import {
 const SINGLE_LINE_TEXT = '$& {{name}} $t(common.save) <b> **x** [END]';
 const MULTILINE_TEXT = `${SINGLE_LINE_TEXT}\n[CARD1]\n[THREAD]`;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 describe('text that looks like a template, markup or a marker stays as typed', () => {
   test('from the brand and the topic to the prompt', async () => {

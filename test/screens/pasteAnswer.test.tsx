@@ -1,8 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {createAnswerText} from '../support/records';
-import {enterText, pressButton, pressTab} from '../support/userActions';
+import {setUpScreenTests} from '../support/systemEvents';
 import {
-  doublePressButton,
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  pressTab,
+} from '../support/userActions';
+import {
   getCardSlot,
   getInputText,
   openCardsTab,
@@ -14,9 +19,7 @@ import {
 const LIMIT_MESSAGE = /over the limit of 100,000 characters/;
 const OVERSIZED_ANSWER = '[BLOG]\n'.padEnd(100_001, 'a');
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 describe('the clipboard', () => {
   test('is read only on the tap', async () => {
@@ -61,7 +64,7 @@ describe('the clipboard', () => {
     const {clipboard, storage} = await openCreate();
     clipboard.text = createAnswerText();
 
-    await doublePressButton('Paste from clipboard');
+    await pressButtonTwice('Paste from clipboard');
 
     expect(storage.writtenBatches).toHaveLength(1);
   });
@@ -146,7 +149,7 @@ describe('an answer for a draft', () => {
   test('Undo restores the replaced text, also after a double tap', async () => {
     await openCardsTab();
     await pasteWholeAnswer(createAnswerText());
-    await doublePressButton('Replace all');
+    await pressButtonTwice('Replace all');
 
     await pressButton('Undo');
 

@@ -3,18 +3,18 @@ import {createFakeServices} from '../fakes/createFakeServices';
 import {fakeInlineTimePicker} from '../fakes/fakeInlineTimePicker';
 import {FakeTimePicker} from '../fakes/FakeTimePicker';
 import {
-  changeAppState,
-  createReadyTopics,
-  getButton,
-  getHeading,
   pickReminderTime,
   renderTab,
-  setPlatform,
-  setUpScreenTests,
   toggleReminder,
 } from '../support/planningActions';
-import {createSettings} from '../support/records';
+import {getButton, getHeading} from '../support/queries';
+import {createReadyTopics, createSettings} from '../support/records';
 import {advanceTime} from '../support/renderApp';
+import {
+  changeAppState,
+  setPlatform,
+  setUpScreenTests,
+} from '../support/systemEvents';
 import {enterText, pressButton, pressTab} from '../support/userActions';
 
 setUpScreenTests();

@@ -5,16 +5,16 @@ import {
   type FakeServices,
 } from '../fakes/createFakeServices';
 import {advanceTime, renderApp} from '../support/renderApp';
+import {changeAppState, setUpScreenTests} from '../support/systemEvents';
 import {
   enterText,
   getInput,
   pressButton,
+  pressButtonTwice,
   pressTab,
 } from '../support/userActions';
 import {
   createDraftData,
-  doublePressButton,
-  emitAppState,
   getCardSlot,
   getInputText,
   openDraft,
@@ -23,9 +23,7 @@ import {
   TYPING_PAUSE_MS,
 } from '../support/writingActions';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
+setUpScreenTests();
 
 test.each(['Blog', 'Cards', 'Thread'])(
   'the %s tab warns that AI text can be wrong',
@@ -46,7 +44,7 @@ describe('editing', () => {
     ['switching tabs', () => pressTab('Cards')],
     ['copying', () => pressButton('Copy')],
     ['sharing', () => pressButton('Share')],
-    ['going to the background', () => emitAppState('background')],
+    ['going to the background', () => changeAppState('background')],
   ])('the latest text is saved on %s', async (_trigger, runTrigger) => {
     const services = await openDraft();
     await enterText('Blog post', 'Latest text');
@@ -150,7 +148,7 @@ describe('copying and sharing', () => {
     const {sharing} = await openDraft();
     await enterText('Blog post', 'Latest text');
 
-    await doublePressButton('Share');
+    await pressButtonTwice('Share');
 
     expect(sharing.sharedTexts).toEqual(['Latest text']);
   });
@@ -209,7 +207,7 @@ describe('"Mark as used"', () => {
   test('returns to a Home that is done for today, also on a double tap', async () => {
     await openDraft();
 
-    await doublePressButton('Mark as used');
+    await pressButtonTwice('Mark as used');
 
     expect(screen.getByText('Done for today')).toBeOnTheScreen();
   });

@@ -2,16 +2,11 @@ import {screen} from '@testing-library/react-native';
 import licenses from '../../assets/licenses.json';
 import {version} from '../../package.json';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  createReadyTopics,
-  deleteAllData,
-  getHeading,
-  readStoredData,
-  readStoredTitles,
-  renderTab,
-  setUpScreenTests,
-} from '../support/planningActions';
-import {createSettings} from '../support/records';
+import {deleteAllData, renderTab} from '../support/planningActions';
+import {getHeading} from '../support/queries';
+import {createReadyTopics, createSettings} from '../support/records';
+import {readStoredData, readStoredTitles} from '../support/storedData';
+import {setUpScreenTests} from '../support/systemEvents';
 import {enterText, pressButton, pressControl} from '../support/userActions';
 
 setUpScreenTests();

@@ -1,23 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import range from 'lodash/range';
-import {
-  createReadyTopics,
-  getButton,
-  getControlNames,
-  getMarchDate,
-  queryButton,
-  readStoredData,
-  readStoredTitles,
-  renderTab,
-  saveTopicTitle,
-  setUpScreenTests,
-} from '../support/planningActions';
+import {renderTab, saveTopicTitle} from '../support/planningActions';
+import {getButton, getControlNames, queryButton} from '../support/queries';
 import {
   createContentSet,
   createReadyTopic,
+  createReadyTopics,
   createUsedTopic,
 } from '../support/records';
 import {advanceTime} from '../support/renderApp';
+import {readStoredData, readStoredTitles} from '../support/storedData';
+import {getMarchDate, setUpScreenTests} from '../support/systemEvents';
 import {enterText, pressButton, pressTab} from '../support/userActions';
 
 setUpScreenTests();

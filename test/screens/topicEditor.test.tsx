@@ -1,19 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import range from 'lodash/range';
 import type {Topic} from '../../types/model';
+import {renderTab, saveTopicTitle} from '../support/planningActions';
+import {getButton, getHeading} from '../support/queries';
 import {
+  createReadyTopic,
   createReadyTopics,
-  getButton,
-  getHeading,
-  getMarchDate,
+  createUsedTopic,
+} from '../support/records';
+import {readStoredTitles} from '../support/storedData';
+import {getMarchDate, setUpScreenTests} from '../support/systemEvents';
+import {
+  enterText,
+  getInput,
+  pressButton,
   pressButtonTwice,
-  readStoredTitles,
-  renderTab,
-  saveTopicTitle,
-  setUpScreenTests,
-} from '../support/planningActions';
-import {createReadyTopic, createUsedTopic} from '../support/records';
-import {enterText, getInput, pressButton} from '../support/userActions';
+} from '../support/userActions';
 
 setUpScreenTests();
 

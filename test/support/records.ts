@@ -51,6 +51,10 @@ export function createReadyTopic(
   return {...createTopic(title, 'manual'), ...overrides};
 }
 
+export function createReadyTopics(...titles: string[]) {
+  return titles.map(title => createReadyTopic(title));
+}
+
 export function createUsedTopic(title: string, usedAt: Date | string): Topic {
   return createReadyTopic(title, {
     status: 'used',

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {advanceTime} from './renderApp';
 
 type Name = string | RegExp;
@@ -23,5 +23,15 @@ export function getInput(label: Name) {
 
 export async function enterText(label: Name, text: string) {
   fireEvent.changeText(getInput(label), text);
+  await advanceTime();
+}
+
+/** Presses twice before any promise settles. */
+export async function pressButtonTwice(name: string | RegExp) {
+  const button = screen.getByRole('button', {name});
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await advanceTime();
 }

@@ -1,0 +1,28 @@
+import {createDatabase} from '../../lib/storage/createDatabase';
+import type {Dataset} from '../../lib/storage/dataset';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../fakes/createFakeServices';
+import {FakeStorage} from '../fakes/FakeStorage';
+import {createDataset} from './records';
+
+/** Returns services whose storage holds data, so a test can inject faults before launch. */
+export async function createServicesWithData(data: Partial<Dataset> = {}) {
+  const services = createFakeServices();
+  await createDatabase(services.storage).replaceDataset(createDataset(data));
+  return services;
+}
+
+/** Returns what the next launch would load. */
+export async function readStoredData({storage}: FakeServices) {
+  const database = createDatabase(new FakeStorage(new Map(storage.values)));
+  const {singletons} = await database.loadSingletons();
+  const {topics, contentTopicIds} = await database.loadTopics();
+  const contentSets = await database.readContentSets(contentTopicIds);
+  return {...singletons, topics, contentSets};
+}
+
+export async function readStoredTitles(services: FakeServices) {
+  return (await readStoredData(services)).topics.map(topic => topic.title);
+}
