@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {usePalette} from '../styles/theme';
 import {AppBar} from './AppBar';
 import {EmptyState} from './EmptyState';
 import {FormScrollView} from './FormScrollView';
 import type {ContentSetLoader} from './hooks/useContentSetLoader';
+import {LoadingIndicator} from './LoadingIndicator';
 import {ScreenLayout} from './ScreenLayout';
 
 interface ContentSetFallbackProps {
@@ -19,15 +18,10 @@ export function ContentSetFallback({
   loader,
 }: ContentSetFallbackProps): ReactElement {
   const {t} = useTranslation();
-  const palette = usePalette();
   return (
     <ScreenLayout header={<AppBar title={title} />}>
       {loader.status === 'loading' ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={palette.primary}
-          style={styles.indicator}
-        />
+        <LoadingIndicator />
       ) : (
         <FormScrollView>
           {loader.status === 'failed' ? (
@@ -49,5 +43,3 @@ export function ContentSetFallback({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({indicator: {flex: 1}});

@@ -22,6 +22,7 @@ import {PasteAnswerScreen} from '../screens/pasteAnswer/PasteAnswerScreen';
 import {ResultScreen} from '../screens/result/ResultScreen';
 import {TopicEditorScreen} from '../screens/topicEditor/TopicEditorScreen';
 import type {AppTheme} from '../styles/theme';
+import {renderAfterBankLoad} from './BankLoadingLayout';
 import type {RootParamList} from './routeTypes';
 import {TabNavigator} from './TabNavigator';
 
@@ -70,10 +71,15 @@ export function RootNavigator({
         {/* A native modal would cover the frame's dialogs, notices and ad slot on iOS. */}
         <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}>
           <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
-          <Stack.Screen name="TopicEditor" component={TopicEditorScreen} />
+          <Stack.Screen
+            name="TopicEditor"
+            component={TopicEditorScreen}
+            layout={renderAfterBankLoad}
+          />
           <Stack.Screen
             name="GenerateTopics"
             component={GenerateTopicsScreen}
+            layout={renderAfterBankLoad}
           />
           <Stack.Screen name="PasteAnswer" component={PasteAnswerScreen} />
           <Stack.Screen name="CardEditor" component={CardEditorScreen} />

@@ -36,7 +36,11 @@ export const brandBlockSchema = z.object({
 export const topicSchema = z.object({
   id: idSchema,
   title: z.string(),
-  normalizedTokens: z.array(z.string()),
+  // z.array(z.string()) would double the time to load a large bank on Hermes.
+  normalizedTokens: z.custom<string[]>(
+    tokens =>
+      Array.isArray(tokens) && tokens.every(token => typeof token === 'string'),
+  ),
   status: z.enum(['ready', 'used']),
   source: z.enum(['manual', 'generated']),
   createdAt: timestampSchema,

@@ -1,4 +1,5 @@
 import {addDays} from 'date-fns/addDays';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {startOfDay} from 'date-fns/startOfDay';
 import {startOfWeek} from 'date-fns/startOfWeek';
@@ -95,17 +96,24 @@ export function getSchedule(
  * while today is still open. usedTopics is sorted newest first.
  */
 export function countStreakDays(usedTopics: UsedTopic[], today: Day): number {
-  let expectedDay = offsetDay(getFirstOpenDay(usedTopics, today), -1);
+  const lastDayNumber = getDayNumber(getFirstOpenDay(usedTopics, today)) - 1;
   let dayCount = 0;
   for (const {usedAt} of usedTopics) {
-    const usedDay = getDay(usedAt);
-    if (usedDay < expectedDay) {
+    const daysBefore = lastDayNumber - getDayNumber(usedAt);
+    if (daysBefore > dayCount) {
       break;
     }
-    if (usedDay === expectedDay) {
+    if (daysBefore === dayCount) {
       dayCount += 1;
-      expectedDay = getDay(expectedDay - 1);
     }
   }
   return dayCount;
+}
+
+/** Counts local days since the epoch, with one time-zone lookup: each is slow on Hermes. */
+function getDayNumber(timestamp: string | number): number {
+  const date = new Date(timestamp);
+  const localTime =
+    date.getTime() - date.getTimezoneOffset() * millisecondsInMinute;
+  return Math.floor(localTime / millisecondsInDay);
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import noop from 'lodash/noop';
 import uniqBy from 'lodash/uniqBy';
 import type {z} from 'zod';
@@ -9,7 +10,7 @@ import {
 } from '../../types/model';
 import type {KeyValueStorage} from '../../types/services';
 import {createId} from '../domain/createId';
-import type {ProgressListener} from './batches';
+import {MAX_BATCH_KEY_COUNT, type ProgressListener} from './batches';
 import {createRecordStore, type SwitchListeners} from './createRecordStore';
 import type {SaveStatus} from './createWriteQueue';
 import {
@@ -19,6 +20,11 @@ import {
   type SingletonName,
   type Singletons,
 } from './dataset';
+import {
+  LAUNCH_INDEX_KEY,
+  launchIndexSchema,
+  type LaunchIndex,
+} from './launchIndex';
 import {
   CONTENT_SET_PREFIX,
   getContentSetKey,
@@ -56,7 +62,11 @@ export interface Database {
   isKeychainStale(): Promise<boolean>;
   markKeychainCurrent(): void;
   loadSingletons(): Promise<LoadedSingletons>;
-  loadTopics(): Promise<LoadedTopics>;
+  /** Loads every topic, or only those of topicIds. */
+  loadTopics(topicIds?: string[]): Promise<LoadedTopics>;
+  /** Resolves null when the index is absent, unreadable or corrupt. */
+  readLaunchIndex(): Promise<LaunchIndex | null>;
+  saveLaunchIndex(launchIndex: LaunchIndex | null): void;
   /** Omits absent and corrupt content sets. Rejects if one is unreadable. */
   readContentSets(
     topicIds: string[],
@@ -132,17 +142,21 @@ export function createDatabase(
     keys: string[],
     getSchema: (key: string) => z.ZodType<Value>,
   ): Promise<{values: Map<string, Value>; failedKeys: string[]}> {
-    const {rawValues, failedKeys} = await recordStore.readValues(
-      keys.filter(key => !knownKeys.has(key)),
-    );
     const values = new Map<string, Value>();
-    rawValues.forEach((rawValue, key) => {
-      const value = parseOrQuarantine(key, rawValue, getSchema(key));
-      if (value !== undefined) {
-        values.set(key, value);
-      }
-      knownKeys.add(key);
-    });
+    const failedKeys: string[] = [];
+    const unknownKeys = keys.filter(key => !knownKeys.has(key));
+    // Parsing between reads keeps the screen responsive during a long load.
+    for (const batchKeys of chunk(unknownKeys, MAX_BATCH_KEY_COUNT)) {
+      const batch = await recordStore.readValues(batchKeys);
+      failedKeys.push(...batch.failedKeys);
+      batch.rawValues.forEach((rawValue, key) => {
+        const value = parseOrQuarantine(key, rawValue, getSchema(key));
+        if (value !== undefined) {
+          values.set(key, value);
+        }
+        knownKeys.add(key);
+      });
+    }
     return {values, failedKeys};
   }
 
@@ -188,9 +202,16 @@ export function createDatabase(
       return {singletons: Object.fromEntries(values), unreadableNames};
     },
 
-    async loadTopics() {
+    async loadTopics(topicIds) {
+      const requestedKeys =
+        topicIds &&
+        new Set([
+          ...topicIds.map(getTopicKey),
+          ...topicIds.map(getContentSetKey),
+        ]);
       const keys = (await recordStore.getKeys()).filter(
-        key => !knownKeys.has(key),
+        key =>
+          !knownKeys.has(key) && (!requestedKeys || requestedKeys.has(key)),
       );
       const contentTopicIds = getKeySuffixes(keys, CONTENT_SET_PREFIX);
       const newContentTopicIds = contentTopicIds.filter(
@@ -210,6 +231,21 @@ export function createDatabase(
         }),
         hasUnreadableTopics: failedKeys.length > 0,
       };
+    },
+
+    async readLaunchIndex() {
+      const {rawValues} = await recordStore.readValues([LAUNCH_INDEX_KEY]);
+      return (
+        parseRecord(rawValues.get(LAUNCH_INDEX_KEY) ?? '', launchIndexSchema) ??
+        null
+      );
+    },
+
+    saveLaunchIndex(launchIndex) {
+      writeQueue.enqueue({
+        type: 'set',
+        entries: {[LAUNCH_INDEX_KEY]: JSON.stringify(launchIndex)},
+      });
     },
 
     async readContentSets(topicIds, onProgress) {

@@ -8,6 +8,7 @@ import {
   type SingletonName,
   type Singletons,
 } from '../storage/dataset';
+import type {LaunchIndex} from '../storage/launchIndex';
 
 export type DataPart = SingletonName | 'topics';
 
@@ -36,6 +37,9 @@ export interface Toast {
 export interface DataState extends Singletons {
   /** Oldest first. */
   topics: Topic[];
+  /** True while topics holds only those of launchIndex and any added since. */
+  isBankLoading: boolean;
+  launchIndex: LaunchIndex | null;
   /** Ids of the topics that have a content set, loaded or not. */
   contentTopicIds: ReadonlySet<string>;
   /** The loaded content sets by topic id. */
@@ -66,6 +70,8 @@ export const EMPTY_DATA_STATE: DataState = {
   settings: DEFAULT_SETTINGS,
   topicChecklist: null,
   topics: [],
+  isBankLoading: false,
+  launchIndex: null,
   contentTopicIds: new Set(),
   contentSets: {},
   answerReports: {},

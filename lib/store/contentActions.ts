@@ -52,7 +52,7 @@ export interface ContentActions {
 }
 
 export function createContentActions(context: StoreContext): ContentActions {
-  const {store, database, withDatasetLock, i18n} = context;
+  const {store, database, withContentLock, i18n} = context;
   const {getState, setState} = store;
 
   function isUnloaded(topicId: string): boolean {
@@ -164,7 +164,7 @@ export function createContentActions(context: StoreContext): ContentActions {
 
   return {
     loadContentSet: async topicId =>
-      !isUnloaded(topicId) || withDatasetLock(() => readContentSet(topicId)),
+      !isUnloaded(topicId) || withContentLock(() => readContentSet(topicId)),
 
     startManualDraft(topicId) {
       const contentSet = getOrAssembleContentSet(topicId);

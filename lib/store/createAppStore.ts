@@ -18,8 +18,9 @@ import {
 } from './generationActions';
 import {createLoadActions, type LoadActions} from './loadActions';
 import {createReminderActions, type ReminderActions} from './reminderActions';
-import {selectNextTopic} from './selectors';
 import {createSessionActions, type SessionActions} from './sessionActions';
+import type {StoreContext} from './storeContext';
+import {subscribeLaunchIndex, subscribeReminder} from './subscriptions';
 import {createTopicActions, type TopicActions} from './topicActions';
 
 export type AppActions = ApiKeyActions &
@@ -48,10 +49,14 @@ export function createAppStore(services: Services, i18n: I18n): AppStore {
         corruptRecordCount: state.corruptRecordCount + 1,
       })),
   });
-  const context = {
+  const withLoadLock = createMutex();
+  const withContentLock = createMutex();
+  const context: StoreContext = {
     store,
     database,
-    withDatasetLock: createMutex(),
+    withLoadLock,
+    withContentLock,
+    withDatasetLock: task => withLoadLock(() => withContentLock(task)),
     services,
     i18n,
   };
@@ -67,21 +72,8 @@ export function createAppStore(services: Services, i18n: I18n): AppStore {
     checklistActions,
   );
 
-  // The reminder names the next topic, so it follows that topic's title.
-  store.subscribe((state, previousState) => {
-    // A restore that enables the reminder must ask for permission first, and a
-    // refresh would disable it without asking.
-    const isScheduled =
-      state.loadStatus === 'ready' &&
-      state.settings.reminderEnabled &&
-      previousState.settings.reminderEnabled;
-    if (
-      isScheduled &&
-      selectNextTopic(state)?.title !== selectNextTopic(previousState)?.title
-    ) {
-      reminderActions.refreshReminder();
-    }
-  });
+  subscribeReminder(context, reminderActions);
+  subscribeLaunchIndex(context);
 
   const actions = {
     ...apiKeyActions,

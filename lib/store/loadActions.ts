@@ -13,7 +13,7 @@ export interface LoadActions {
 }
 
 export function createLoadActions(
-  {store, database, withDatasetLock, services, i18n}: StoreContext,
+  {store, database, withLoadLock, services, i18n}: StoreContext,
   {syncApiKeyStatus}: ApiKeyActions,
   {refreshReminder}: ReminderActions,
 ): LoadActions {
@@ -47,9 +47,9 @@ export function createLoadActions(
     });
   }
 
-  async function loadTopics(): Promise<void> {
+  async function loadTopics(topicIds?: string[]): Promise<void> {
     const {topics, contentTopicIds, orphanedTopicIds, hasUnreadableTopics} =
-      await database.loadTopics();
+      await database.loadTopics(topicIds);
     // A replacement topic keeps the content set of a corrupt topic reachable.
     const replacementTopics = orphanedTopicIds.map(id => ({
       ...createTopic(i18n.t('storage.recoveredTopicTitle'), 'manual'),
@@ -57,6 +57,7 @@ export function createLoadActions(
     }));
     replacementTopics.forEach(topic => database.saveRecords({topics: [topic]}));
     setState({
+      isBankLoading: topicIds !== undefined,
       topics: sortTopics([
         ...getState().topics,
         ...topics,
@@ -71,6 +72,27 @@ export function createLoadActions(
         hasUnreadableTopics ? ['topics'] : [],
       ),
     });
+  }
+
+  async function loadTopicsForHome(): Promise<void> {
+    if (getState().loadStatus === 'loading') {
+      const launchIndex = await database.readLaunchIndex();
+      setState({launchIndex});
+      await loadTopics(launchIndex?.topicIds);
+    } else {
+      await loadTopics();
+    }
+  }
+
+  async function loadRemainingTopics(): Promise<void> {
+    try {
+      await loadTopics();
+    } catch {
+      setState({
+        isBankLoading: false,
+        unreadableParts: getUnreadableParts(['topics'], ['topics']),
+      });
+    }
   }
 
   async function loadParts(
@@ -101,9 +123,12 @@ export function createLoadActions(
     }
     await Promise.all([
       loadParts(SINGLETON_NAMES, loadSingletons),
-      loadParts(['topics'], loadTopics),
+      loadParts(['topics'], loadTopicsForHome),
     ]);
     setState({loadStatus: 'ready'});
+    if (getState().isBankLoading) {
+      await loadRemainingTopics();
+    }
   }
 
   /** Removes what an earlier run left behind. The next launch retries a failure. */
@@ -123,7 +148,7 @@ export function createLoadActions(
   return {
     async loadData() {
       const isLaunch = getState().loadStatus === 'loading';
-      await withDatasetLock(loadStoredData);
+      await withLoadLock(loadStoredData);
       if (getState().loadStatus !== 'ready') {
         return;
       }

@@ -27,6 +27,19 @@ export function selectTopicGroups(state: AppState): TopicGroups {
   return getTopicGroups(state.topics);
 }
 
+/** Includes the topics that are still loading. */
+export function selectTopicCount(
+  state: AppState,
+  status: Topic['status'],
+): number {
+  const loadingCount = state.isBankLoading
+    ? state.launchIndex?.omittedCounts[status]
+    : 0;
+  return (
+    selectTopicGroups(state)[`${status}Topics`].length + (loadingCount ?? 0)
+  );
+}
+
 export function selectTopic(
   state: AppState,
   topicId: string,

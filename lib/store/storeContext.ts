@@ -12,9 +12,13 @@ import type {AppState, Toast} from './appState';
 export interface StoreContext {
   store: StoreApi<AppState>;
   database: Database;
+  /** Held while the singletons and topics load. */
+  withLoadLock: RunExclusive;
+  /** Held while a content set loads, which need not wait for a large bank. */
+  withContentLock: RunExclusive;
   /**
-   * Serializes database reads with restore and "delete all", so that a record
-   * of the replaced dataset never enters the state.
+   * Takes both locks. Backup, restore and "delete all" use it, so that a record
+   * of a replaced dataset never enters the state.
    */
   withDatasetLock: RunExclusive;
   services: Services;

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
 import {useAppState} from '../../lib/store/hooks';
-import {selectTopicGroups} from '../../lib/store/selectors';
+import {selectTopicCount} from '../../lib/store/selectors';
 import type {TabScreenProps} from '../../navigation/routeTypes';
 import {createStylesHook} from '../../styles/theme';
 import {RADII, SPACING} from '../../styles/tokens';
@@ -14,18 +14,19 @@ export function StatTiles(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
-  const {readyTopics, usedTopics} = useAppState(selectTopicGroups);
+  const readyCount = useAppState(state => selectTopicCount(state, 'ready'));
+  const usedCount = useAppState(state => selectTopicCount(state, 'used'));
   const {reminderEnabled, reminderTime} = useAppState(state => state.settings);
 
   const tiles = [
     {
       label: t('topics.ready'),
-      value: t('common.number', {value: readyTopics.length}),
+      value: t('common.number', {value: readyCount}),
       onPress: () => navigation.navigate('TopicBank', {screen: 'Ready'}),
     },
     {
       label: t('topics.used'),
-      value: t('common.number', {value: usedTopics.length}),
+      value: t('common.number', {value: usedCount}),
       onPress: () => navigation.navigate('TopicBank', {screen: 'Used'}),
     },
     {

@@ -1,4 +1,11 @@
-import {memo, useMemo, useState, type ReactElement} from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
@@ -18,14 +25,7 @@ interface TopicListProps {
   onOpenMenu: (topic: Topic) => void;
 }
 
-export const TopicList = memo(function TopicListView(
-  props: TopicListProps,
-): ReactElement {
-  // A new query starts again from the first page.
-  return <PagedTopicList key={props.query} {...props} />;
-});
-
-function PagedTopicList({
+export const TopicList = memo(function TopicListView({
   status,
   topics,
   query,
@@ -41,9 +41,16 @@ function PagedTopicList({
   );
   const [loadedCount, setLoadedCount] = useState(PAGE_SIZE);
   const hasMore = loadedCount < topics.length;
+  const listRef = useRef<FlatList<Topic>>(null);
+
+  useEffect(() => {
+    setLoadedCount(PAGE_SIZE);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
 
   return (
     <FlatList
+      ref={listRef}
       testID={`${status}-topic-list`}
       data={topics.slice(0, loadedCount)}
       keyExtractor={topic => topic.id}
@@ -75,7 +82,7 @@ function PagedTopicList({
       }
     />
   );
-}
+});
 
 function EmptyTopicList({
   status,
