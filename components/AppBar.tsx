@@ -42,7 +42,7 @@ export function AppBar({
       </AppText>
       {action && (
         <View style={styles.action}>
-          <TextLink {...action} />
+          <TextLink isCompact {...action} />
         </View>
       )}
     </View>

@@ -109,6 +109,8 @@ const useStyles = createStylesHook(palette => ({
   surface: {
     marginHorizontal: SPACING.screen,
     borderRadius: 20,
+    borderWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.surface,
   },
   dialog: {paddingVertical: SPACING.screen, paddingHorizontal: SPACING.xs},

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import type {TextProps} from 'react-native';
 import {Text} from 'react-native-paper';
 import {usePalette} from '../styles/theme';
-import {TEXT_STYLES} from '../styles/tokens';
+import {FONT_SCALE_LIMITS, TEXT_STYLES} from '../styles/tokens';
 
 interface AppTextProps extends TextProps {
   children: ReactNode;
@@ -22,6 +22,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant]}
       style={[
         TEXT_STYLES[variant],
         {color: color ?? (isMuted ? palette.mutedText : palette.text)},

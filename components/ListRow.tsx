@@ -1,10 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View, type AccessibilityProps} from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {SPACING} from '../styles/tokens';
 import {AppIcon, type IconName} from './AppIcon';
 import {AppText} from './AppText';
 import {Badge, type BadgeProps} from './Badge';
+
+/** Badges move below the text rather than make it narrower than this. */
+const MIN_TEXT_WIDTH = 150;
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -42,23 +50,29 @@ export function ListRow({
         accessory !== undefined && styles.contentBeforeAccessory,
       ]}>
       {icon && <AppIcon name={icon} color={iconColor} />}
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={color}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" isMuted>
-            {subtitle}
+      <View style={styles.body}>
+        <View
+          style={[
+            styles.texts,
+            {flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale()},
+          ]}>
+          <AppText variant="bodyStrong" color={color}>
+            {title}
           </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" isMuted>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {badges.length > 0 && (
+          <View style={styles.badges}>
+            {badges.map(badge => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
         )}
       </View>
-      {badges.length > 0 && (
-        <View style={styles.badges}>
-          {badges.map(badge => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </View>
-      )}
       {hasChevron ? <AppIcon name="chevron-right" /> : trailing}
     </View>
   );
@@ -95,6 +109,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   contentBeforeAccessory: {paddingRight: 0},
-  texts: {flex: 1},
-  badges: {alignItems: 'flex-end', gap: SPACING.xs},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  texts: {flexGrow: 1, flexShrink: 1},
+  badges: {flexDirection: 'row', gap: SPACING.xs},
 });

@@ -1,4 +1,4 @@
-import {useContext, useRef, type ReactElement} from 'react';
+import {useContext, useRef, type ReactElement, type ReactNode} from 'react';
 import {View, type TextInputProps} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import {countCharacters} from '../lib/domain/textLimits';
@@ -9,6 +9,9 @@ import {FocusedFieldContext} from './FormScrollView';
 import {useAnnouncement} from './hooks/useAnnouncement';
 import {useInputLimit} from './hooks/useInputLimit';
 import {useSelectionRequest, type TextRange} from './hooks/useSelectionRequest';
+
+/** Paper's own limit is 1.5. */
+const MAX_FONT_SCALE = 2;
 
 export interface TextFieldProps
   extends Pick<
@@ -37,6 +40,8 @@ export interface TextFieldProps
   hint?: string;
   error?: string;
   selectionRequest?: TextRange;
+  /** A control beside the input. */
+  accessory?: ReactNode;
 }
 
 export function TextField({
@@ -50,6 +55,7 @@ export function TextField({
   hint,
   error,
   selectionRequest,
+  accessory,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -72,28 +78,34 @@ export function TextField({
           )}
         </View>
       )}
-      <TextInput
-        mode="outlined"
-        dense
-        aria-label={label}
-        value={value}
-        error={error !== undefined}
-        placeholderTextColor={palette.mutedText}
-        outlineColor={isFilled ? palette.fieldFill : palette.border}
-        outlineStyle={styles.outline}
-        style={isFilled ? styles.filledField : styles.field}
-        contentStyle={
-          inputProps.multiline ? styles.multilineInput : styles.singleLineInput
-        }
-        onChangeText={handleChangeText}
-        onFocus={() => setFocusedField(containerRef.current)}
-        onBlur={() => {
-          setFocusedField(null);
-          onBlur?.();
-        }}
-        {...selectionProps}
-        {...inputProps}
-      />
+      <View style={styles.inputRow}>
+        <TextInput
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          mode="outlined"
+          dense
+          aria-label={label}
+          value={value}
+          error={error !== undefined}
+          placeholderTextColor={palette.mutedText}
+          outlineColor={isFilled ? palette.fieldFill : palette.border}
+          outlineStyle={styles.outline}
+          style={isFilled ? styles.filledField : styles.field}
+          contentStyle={
+            inputProps.multiline
+              ? styles.multilineInput
+              : styles.singleLineInput
+          }
+          onChangeText={handleChangeText}
+          onFocus={() => setFocusedField(containerRef.current)}
+          onBlur={() => {
+            setFocusedField(null);
+            onBlur?.();
+          }}
+          {...selectionProps}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
       {(error ?? hint) !== undefined && (
         <AppText
           variant="caption"
@@ -129,8 +141,9 @@ const useStyles = createStylesHook(palette => ({
   labelRow: {flexDirection: 'row', gap: SPACING.sm},
   label: {flex: 1},
   outline: {borderRadius: RADII.control},
-  field: {backgroundColor: palette.surface},
-  filledField: {backgroundColor: palette.fieldFill},
+  inputRow: {flexDirection: 'row', gap: SPACING.sm},
+  field: {flex: 1, backgroundColor: palette.surface},
+  filledField: {flex: 1, backgroundColor: palette.fieldFill},
   singleLineInput: {
     height: 'auto',
     minHeight: SIZES.button,

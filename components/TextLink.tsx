@@ -2,7 +2,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {usePalette} from '../styles/theme';
-import {RADII, SIZES, SPACING} from '../styles/tokens';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../styles/tokens';
 import {AppText} from './AppText';
 
 export interface LinkAction {
@@ -10,12 +15,19 @@ export interface LinkAction {
   onPress: () => void;
 }
 
+interface TextLinkProps extends LinkAction {
+  color?: string;
+  /** Limits font scaling, for a link that shares a bar with a title. */
+  isCompact?: boolean;
+}
+
 /** A small text button whose label aligns with the text around it. */
 export function TextLink({
   label,
   onPress,
   color,
-}: LinkAction & {color?: string}): ReactElement {
+  isCompact = false,
+}: TextLinkProps): ReactElement {
   const palette = usePalette();
   return (
     <TouchableRipple
@@ -27,6 +39,7 @@ export function TextLink({
       <AppText
         variant="bodyStrong"
         color={color ?? palette.primary}
+        maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE_LIMIT : undefined}
         style={styles.label}>
         {label}
       </AppText>

@@ -105,3 +105,8 @@ export const TEXT_STYLES = {
 
 /** Font scale limit for text in bars and grids whose width is fixed. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+
+/** Text that is already large, or in a fixed footer, grows less than body text. */
+export const FONT_SCALE_LIMITS: Partial<
+  Record<keyof typeof TEXT_STYLES, number>
+> = {title: 1.4, headline: 1.5, button: 1.5};

@@ -1,18 +1,17 @@
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
-import {createStylesHook, usePalette} from '../../styles/theme';
-import {RADII, SIZES, SPACING} from '../../styles/tokens';
-import {AppIcon} from '../AppIcon';
-import {AppText} from '../AppText';
-import {useAnnouncement} from '../hooks/useAnnouncement';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import {ClaimDialog} from './ClaimDialog';
 import {
   findSourceClaims,
   type ClaimFinding,
   type ClaimSource,
 } from './claimSources';
+import {ClaimSummaryButton} from './ClaimSummaryButton';
 
 const TYPING_PAUSE_MS = 400;
 
@@ -58,60 +57,19 @@ function ClaimSummary({
   firstFinding,
   findingCount,
 }: ClaimSummaryProps): ReactElement {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const palette = usePalette();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const summary = t('claims.count', {count: findingCount});
-  useAnnouncement(summary);
-
-  const phrase = firstFinding.source.text.slice(
-    firstFinding.claim.startIndex,
-    firstFinding.claim.endIndex,
-  );
+  const openDialog = useCallback(() => setIsDialogOpen(true), []);
+  const {source, claim} = firstFinding;
   return (
     <>
-      <TouchableRipple
-        borderless
-        role="button"
-        aria-label={`${summary}: ${phrase}`}
-        aria-live="polite"
-        onPress={() => setIsDialogOpen(true)}
-        style={styles.notice}>
-        <View style={styles.content}>
-          <AppIcon name="alert-outline" size={18} color={palette.warning} />
-          <AppText
-            variant="captionStrong"
-            color={palette.warning}
-            numberOfLines={2}
-            style={styles.text}>
-            {`${summary}: `}
-            <AppText
-              variant="caption"
-              color={palette.warning}>{`“${phrase}”`}</AppText>
-          </AppText>
-          <AppIcon name="chevron-right" size={20} color={palette.warning} />
-        </View>
-      </TouchableRipple>
+      <ClaimSummaryButton
+        phrase={source.text.slice(claim.startIndex, claim.endIndex)}
+        findingCount={findingCount}
+        onPress={openDialog}
+      />
       {isDialogOpen && (
         <ClaimDialog sources={sources} onClose={() => setIsDialogOpen(false)} />
       )}
     </>
   );
 }
-
-const useStyles = createStylesHook(palette => ({
-  notice: {
-    borderRadius: RADII.control,
-    backgroundColor: palette.warningContainer,
-  },
-  content: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
-  text: {flex: 1},
-}));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useActions, useAppState} from '../../lib/store/hooks';
 import {SPACING} from '../../styles/tokens';
 import {Notice} from '../Notice';
@@ -19,7 +19,10 @@ export function StorageNotices(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.container}>
       {hasSaveFailed && (
         <Notice
           tone="error"
@@ -41,11 +44,13 @@ export function StorageNotices(): ReactElement | null {
           onDismiss={dismissCorruptionNotice}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // Large text must leave room for the screen.
+  scrollView: {flexGrow: 0, maxHeight: '30%'},
   container: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.screen,

@@ -48,6 +48,11 @@ export const planningMessages = {
     checklistCaption: 'Your list is where you left it.',
     reminder: 'Reminder',
     reminderOff: 'Off',
+    suggestions: 'Make it yours',
+    suggestBlockTitle: 'Add a greeting or booking note',
+    suggestBlockCaption: 'Write it once, and it goes into your posts.',
+    suggestReminderTitle: 'Get a daily reminder',
+    suggestReminderCaption: 'We’ll tell you each day’s topic.',
     upNext: 'Up next',
   },
   brand: {

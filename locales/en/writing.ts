@@ -135,7 +135,8 @@ export const writingMessages = {
     threadTooLong: 'Too long for Threads',
     pasteWholeAnswer: 'Paste whole answer',
     answerApplied: 'The answer replaced your text.',
-    missingCard: 'Card {{cardIndex}} not found',
+    missingCards: 'Cards {{cardIndexes}} not found',
+    missingCards_one: 'Card {{cardIndexes}} not found',
     missingSections: {
       blog: 'Blog not found',
       thread: 'Thread not found',

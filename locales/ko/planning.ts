@@ -48,6 +48,11 @@ export const planningMessages = {
     checklistCaption: '이어서 골라 보세요.',
     reminder: '알림',
     reminderOff: '꺼짐',
+    suggestions: '이런 것도 해 보세요',
+    suggestBlockTitle: '인사말이나 예약 안내 등록하기',
+    suggestBlockCaption: '한 번 적어 두면 글마다 넣어 드려요.',
+    suggestReminderTitle: '매일 알림 받기',
+    suggestReminderCaption: '그날의 주제를 알려 드려요.',
     upNext: '다음 주제',
   },
   brand: {

@@ -130,7 +130,7 @@ export const writingMessages = {
     threadTooLong: '스레드에 올리기엔 길어요',
     pasteWholeAnswer: '답변 붙여넣기',
     answerApplied: '새 답변으로 바꿨어요.',
-    missingCard: '{{cardIndex}}번 카드를 찾지 못했어요',
+    missingCards: '{{cardIndexes}}번 카드를 찾지 못했어요',
     missingSections: {
       blog: '블로그 글을 찾지 못했어요',
       thread: '스레드 글을 찾지 못했어요',

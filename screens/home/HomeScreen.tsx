@@ -7,6 +7,7 @@ import {useDateFormat} from '../../components/hooks/useDateFormat';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {useAppState} from '../../lib/store/hooks';
 import {SPACING} from '../../styles/tokens';
+import {SetupSuggestions} from './SetupSuggestions';
 import {StatTiles} from './StatTiles';
 import {TodayPanel} from './TodayPanel';
 import {TopicSupplyNotice} from './TopicSupplyNotice';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
         <TopicSupplyNotice />
         <StatTiles />
         <UpNextList />
+        <SetupSuggestions />
       </FormScrollView>
     </ScreenLayout>
   );

@@ -1,15 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useDateFormat} from '../../components/hooks/useDateFormat';
 import {ListRow} from '../../components/ListRow';
-import {RowPanel} from '../../components/Panel';
-import {SectionHeading} from '../../components/SectionHeading';
 import {getSchedule, offsetDay} from '../../lib/domain/schedule';
 import {useAppState} from '../../lib/store/hooks';
 import {selectTopicGroups} from '../../lib/store/selectors';
 import {useOpenTopic} from '../../navigation/useOpenTopic';
-import {SPACING} from '../../styles/tokens';
+import {HomeSection} from './HomeSection';
 
 const UPCOMING_DAY_COUNT = 3;
 
@@ -30,26 +27,17 @@ export function UpNextList(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.section}>
-      <SectionHeading title={t('home.upNext')} />
-      <RowPanel>
-        {schedule.map(({day, topic}) => (
-          <ListRow
-            key={topic.id}
-            title={topic.title}
-            subtitle={
-              day === tomorrow
-                ? t('common.tomorrow')
-                : formatDate(day, 'weekday')
-            }
-            onPress={() => openTopic(topic)}
-          />
-        ))}
-      </RowPanel>
-    </View>
+    <HomeSection title={t('home.upNext')}>
+      {schedule.map(({day, topic}) => (
+        <ListRow
+          key={topic.id}
+          title={topic.title}
+          subtitle={
+            day === tomorrow ? t('common.tomorrow') : formatDate(day, 'weekday')
+          }
+          onPress={() => openTopic(topic)}
+        />
+      ))}
+    </HomeSection>
   );
 }
-
-const styles = StyleSheet.create({
-  section: {gap: SPACING.md, marginTop: SPACING.sm},
-});

@@ -20,10 +20,19 @@ export function AnswerNotices({topicId}: {topicId: string}): ReactElement {
     Boolean(state.contentSets[topicId]?.pendingAnswerText),
   );
 
-  function describeMissingSection(section: Section): string {
-    return typeof section === 'number'
-      ? t('result.missingCard', {cardIndex: section})
-      : t(`result.missingSections.${section}`);
+  function describeMissingSections(sections: Section[]): string {
+    const cardIndexes = sections.filter(section => typeof section === 'number');
+    return [
+      sections.includes('blog') && t('result.missingSections.blog'),
+      cardIndexes.length > 0 &&
+        t('result.missingCards', {
+          count: cardIndexes.length,
+          cardIndexes: cardIndexes.join(', '),
+        }),
+      sections.includes('thread') && t('result.missingSections.thread'),
+    ]
+      .filter(Boolean)
+      .join('\n');
   }
 
   const hasMissingSections =
@@ -64,7 +73,7 @@ export function AnswerNotices({topicId}: {topicId: string}): ReactElement {
           tone={hasMissingSections ? 'warning' : 'success'}
           message={
             hasMissingSections
-              ? report.missingSections.map(describeMissingSection).join(' · ')
+              ? describeMissingSections(report.missingSections)
               : t('result.answerApplied')
           }
           actions={

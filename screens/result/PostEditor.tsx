@@ -76,6 +76,7 @@ const TitleRow = memo(function TitleRowView({
         {title}
       </AppText>
       <TextLink
+        isCompact
         label={t('result.copyTitle')}
         onPress={() => copyText(title, t('result.copied.title'))}
       />

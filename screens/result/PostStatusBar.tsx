@@ -38,18 +38,22 @@ export function PostStatusBar({topicId, section}: PostLocation): ReactElement {
 
 function BlogCounter({topicId}: {topicId: string}): ReactElement {
   const {t} = useTranslation();
-  const characterCount = countCharacters(
-    usePostText({topicId, section: 'blog'}),
-  );
   const blockCount = useAppState(
     state => state.contentSets[topicId]?.blockIdsApplied.length ?? 0,
   );
   return (
     <AppText variant="caption" isMuted>
-      {t('result.characterCount', {count: characterCount})}
+      <BlogCharacterCount topicId={topicId} />
       {blockCount > 0 && ` · ${t('blocks.count', {count: blockCount})}`}
     </AppText>
   );
+}
+
+/** The only part of the counter that a keystroke renders. */
+function BlogCharacterCount({topicId}: {topicId: string}): string {
+  const {t} = useTranslation();
+  const count = countCharacters(usePostText({topicId, section: 'blog'}));
+  return t('result.characterCount', {count});
 }
 
 function ThreadCounter({topicId}: {topicId: string}): ReactElement {

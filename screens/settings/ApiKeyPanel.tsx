@@ -51,37 +51,35 @@ export function ApiKeyPanel({form}: {form: ApiKeyForm}): ReactElement {
           </View>
         }
       />
-      <View style={styles.fieldRow}>
-        <View style={styles.field}>
-          <TextField
-            isFilled
-            isLabelHidden
-            secureTextEntry
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="done"
-            label={t('settings.apiKey.title')}
-            placeholder={
-              hasApiKey ? STORED_KEY_MASK : t('settings.apiKey.placeholder')
+      <TextField
+        isFilled
+        isLabelHidden
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        label={t('settings.apiKey.title')}
+        placeholder={
+          hasApiKey ? STORED_KEY_MASK : t('settings.apiKey.placeholder')
+        }
+        value={form.typedText}
+        error={form.isInvalid ? t('settings.apiKey.invalid') : undefined}
+        onChangeText={form.changeText}
+        onBlur={form.saveTypedKey}
+        accessory={
+          <AppButton
+            variant="tonal"
+            label={t('settings.apiKey.test')}
+            isLoading={form.isTesting}
+            isDisabled={
+              form.isInvalid || (!hasApiKey && form.typedText.trim() === '')
             }
-            value={form.typedText}
-            error={form.isInvalid ? t('settings.apiKey.invalid') : undefined}
-            onChangeText={form.changeText}
-            onBlur={form.saveTypedKey}
+            onPress={form.testKey}
+            style={styles.testButton}
           />
-        </View>
-        <AppButton
-          variant="tonal"
-          label={t('settings.apiKey.test')}
-          isLoading={form.isTesting}
-          isDisabled={
-            form.isInvalid || (!hasApiKey && form.typedText.trim() === '')
-          }
-          onPress={form.testKey}
-          style={styles.testButton}
-        />
-      </View>
+        }
+      />
       {error && (
         <Notice
           tone="error"
@@ -133,8 +131,6 @@ export function ApiKeyPanel({form}: {form: ApiKeyForm}): ReactElement {
 
 const styles = StyleSheet.create({
   panel: {paddingBottom: SPACING.xs},
-  fieldRow: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm},
-  field: {flex: 1},
   testButton: {minWidth: 72},
   links: {
     flexDirection: 'row',

@@ -56,7 +56,7 @@ export const TopicList = memo(function TopicListView({
       keyExtractor={topic => topic.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      windowSize={7}
+      windowSize={3}
       contentContainerStyle={styles.content}
       renderItem={({item, index}) => (
         <TopicRow

@@ -174,3 +174,23 @@ test('recomputes today on return to the foreground', async () => {
   expect(screen.getByText('Friday, March 12')).toBeOnTheScreen();
   expect(getHeading('Latte art')).toBeOnTheScreen();
 });
+
+describe('setup suggestions', () => {
+  test('lead a new user to the reminder', async () => {
+    await renderApp();
+
+    await pressButton(/^Get a daily reminder/);
+
+    expect(
+      screen.getByRole('switch', {name: 'Daily reminder'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('end with the first used topic', async () => {
+    await renderApp({
+      data: {topics: [createUsedTopic('Latte art', getMarchDate(9))]},
+    });
+
+    expect(screen.queryByText('Make it yours')).toBeNull();
+  });
+});

@@ -186,6 +186,6 @@ test('names each section that the answer lacks', async () => {
   await submitAnswer(createAnswerText('New', ['CARD3', 'THREAD']));
 
   expect(
-    screen.getByText('Card 3 not found · Thread not found'),
+    screen.getByText('Card 3 not found\nThread not found'),
   ).toBeOnTheScreen();
 });
