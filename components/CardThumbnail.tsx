@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {CardContent} from '../lib/domain/cardLayout';
+import type {CardContent} from '../lib/domain/cards/cardLayout';
 import {createStylesHook} from '../styles/theme';
 import {RADII} from '../styles/tokens';
 import type {CardThemeIndex} from '../types/model';

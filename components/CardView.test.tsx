@@ -1,6 +1,6 @@
 import {render, screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
-import type {CardContent} from '../lib/domain/cardLayout';
+import type {CardContent} from '../lib/domain/cards/cardLayout';
 import {CARD_THEMES} from '../styles/cardThemes';
 import {CardView} from './CardView';
 

@@ -6,8 +6,8 @@ import {
   type CardContent,
   type CardTextBlock,
   type CardTextRole,
-} from '../lib/domain/cardLayout';
-import type {Rectangle} from '../lib/domain/cardMetrics';
+} from '../lib/domain/cards/cardLayout';
+import type {Rectangle} from '../lib/domain/cards/cardMetrics';
 import {getCardColors, type CardColors} from '../styles/cardThemes';
 import {FONT_FAMILIES} from '../styles/tokens';
 import type {CardThemeIndex} from '../types/model';

@@ -8,7 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {TextRange} from '../components/hooks/useSelectionRequest';
-import type {CardField} from '../lib/domain/cardContents';
+import type {CardField} from '../lib/domain/cards/cardContents';
 import type {Day} from '../lib/domain/schedule';
 
 export type TopicBankParamList = {Ready: undefined; Used: undefined};

@@ -16,7 +16,10 @@ interface WidthRange {
 }
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'lib/domain/fontMetrics.json');
+const OUTPUT_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'lib/domain/cards/fontMetrics.json',
+);
 
 function openFont(fontFamily: string): Font {
   const fontPath = path.join(

@@ -1,4 +1,4 @@
-import type {CardVariant} from '../lib/domain/cardMetrics';
+import type {CardVariant} from '../lib/domain/cards/cardMetrics';
 import type {CardThemeIndex} from '../types/model';
 
 export interface CardColors {

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {getCardContent} from '../../lib/domain/cardContents';
-import type {CardContent} from '../../lib/domain/cardLayout';
+import {getCardContent} from '../../lib/domain/cards/cardContents';
+import type {CardContent} from '../../lib/domain/cards/cardLayout';
 import {useAppState} from '../../lib/store/hooks';
 
 /** Returns the six cards of a loaded content set. Blog and thread edits do not change them. */

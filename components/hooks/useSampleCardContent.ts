@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {CardContent} from '../../lib/domain/cardLayout';
+import type {CardContent} from '../../lib/domain/cards/cardLayout';
 import {useAppState} from '../../lib/store/hooks';
 import {CARD_COUNT} from '../../types/model';
 

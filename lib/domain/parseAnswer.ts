@@ -7,9 +7,9 @@ import {
   splitTrailingMarker,
   type Marker,
   type SectionId,
-} from './answerMarkers';
-import {joinLines, parseMarkdownLines} from './markdownLines';
-import {parseCardText} from './parseCardText';
+} from './parsing/answerMarkers';
+import {joinLines, parseMarkdownLines} from './parsing/markdownLines';
+import {parseCardText} from './parsing/parseCardText';
 
 /** A missing or empty section is null. cards always has CARD_COUNT entries. */
 export interface ParsedAnswer {

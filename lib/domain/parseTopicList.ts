@@ -2,7 +2,7 @@ import {
   BULLET_PREFIX,
   parseMarkdownLines,
   type MarkdownLine,
-} from './markdownLines';
+} from './parsing/markdownLines';
 
 interface TopicLine {
   title: string;

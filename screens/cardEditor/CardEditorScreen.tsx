@@ -10,7 +10,10 @@ import {useIsKeyboardVisible} from '../../components/hooks/useIsKeyboardVisible'
 import {Notice} from '../../components/Notice';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {TextField, type TextFieldProps} from '../../components/TextField';
-import {getCardWarning, type CardField} from '../../lib/domain/cardContents';
+import {
+  getCardWarning,
+  type CardField,
+} from '../../lib/domain/cards/cardContents';
 import {isLengthInRange, TEXT_LIMITS} from '../../lib/domain/textLimits';
 import {useActions, useAppState} from '../../lib/store/hooks';
 import type {RootScreenProps} from '../../navigation/routeTypes';

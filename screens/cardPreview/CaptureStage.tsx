@@ -1,7 +1,10 @@
 import {useRef, type ReactElement, type RefObject} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import {CardView} from '../../components/CardView';
-import {CARD_SIZE_PIXELS, type CardContent} from '../../lib/domain/cardLayout';
+import {
+  CARD_SIZE_PIXELS,
+  type CardContent,
+} from '../../lib/domain/cards/cardLayout';
 import type {CardThemeIndex} from '../../types/model';
 
 interface CaptureStageProps {

@@ -15,8 +15,8 @@ import {
   getCardWarning,
   getExportContents,
   isCardEmpty,
-} from '../../lib/domain/cardContents';
-import type {CardContent} from '../../lib/domain/cardLayout';
+} from '../../lib/domain/cards/cardContents';
+import type {CardContent} from '../../lib/domain/cards/cardLayout';
 import {useAppState, useServices} from '../../lib/store/hooks';
 import type {RootScreenProps} from '../../navigation/routeTypes';
 import {useMarkUsedAction} from '../../navigation/useMarkUsedAction';

@@ -1,6 +1,9 @@
 import {useState, type ReactNode, type RefObject} from 'react';
 import type {View} from 'react-native';
-import {CARD_SIZE_PIXELS, type CardContent} from '../../lib/domain/cardLayout';
+import {
+  CARD_SIZE_PIXELS,
+  type CardContent,
+} from '../../lib/domain/cards/cardLayout';
 import {createId} from '../../lib/domain/createId';
 import {useServices} from '../../lib/store/hooks';
 import type {CardThemeIndex} from '../../types/model';

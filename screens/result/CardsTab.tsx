@@ -8,7 +8,7 @@ import {FormScrollView} from '../../components/FormScrollView';
 import {useCardContents} from '../../components/hooks/useCardContents';
 import {useContentWidth} from '../../components/hooks/useContentWidth';
 import {ScreenLayout} from '../../components/ScreenLayout';
-import {CARD_FIELDS, isCardEmpty} from '../../lib/domain/cardContents';
+import {CARD_FIELDS, isCardEmpty} from '../../lib/domain/cards/cardContents';
 import {useActions} from '../../lib/store/hooks';
 import type {RootNavigation} from '../../navigation/routeTypes';
 import {SPACING} from '../../styles/tokens';

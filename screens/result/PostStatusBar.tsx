@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {AppIconButton} from '../../components/AppIconButton';
@@ -49,11 +49,14 @@ function BlogCounter({topicId}: {topicId: string}): ReactElement {
   );
 }
 
-/** The only part of the counter that a keystroke renders. */
+/** Counts after the typed character has been drawn. */
 function BlogCharacterCount({topicId}: {topicId: string}): string {
   const {t} = useTranslation();
-  const count = countCharacters(usePostText({topicId, section: 'blog'}));
-  return t('result.characterCount', {count});
+  const text = useDeferredValue(usePostText({topicId, section: 'blog'}));
+  return useMemo(
+    () => t('result.characterCount', {count: countCharacters(text)}),
+    [t, text],
+  );
 }
 
 function ThreadCounter({topicId}: {topicId: string}): ReactElement {

@@ -1,4 +1,7 @@
-import {computeCardLayout, type CardContent} from '../../lib/domain/cardLayout';
+import {
+  computeCardLayout,
+  type CardContent,
+} from '../../lib/domain/cards/cardLayout';
 import type {DomainCase} from './domainCases';
 
 const VARIANTS: CardContent['variant'][] = ['cover', 'inner', 'closing'];

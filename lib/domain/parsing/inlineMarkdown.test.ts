@@ -1,7 +1,7 @@
 import {
   INLINE_MARKDOWN_CASES,
   LITERAL_LINES,
-} from '../../test/fixtures/markdownSamples';
+} from '../../../test/fixtures/markdownSamples';
 import {convertInlineMarkdown} from './inlineMarkdown';
 
 test.each(INLINE_MARKDOWN_CASES)('converts %j to %j', (line, expected) => {

@@ -1,4 +1,4 @@
-import {LITERAL_LINES} from '../../test/fixtures/markdownSamples';
+import {LITERAL_LINES} from '../../../test/fixtures/markdownSamples';
 import {joinLines, parseMarkdownLines} from './markdownLines';
 
 function convertMarkdown(markdown: string) {

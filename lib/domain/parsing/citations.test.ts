@@ -1,7 +1,7 @@
 import {
   CITATION_CASES,
   LITERAL_LINES,
-} from '../../test/fixtures/markdownSamples';
+} from '../../../test/fixtures/markdownSamples';
 import {removeCitations} from './citations';
 
 test.each(CITATION_CASES)('removes the citation in %j', (line, expected) => {

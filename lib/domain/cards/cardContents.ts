@@ -1,6 +1,6 @@
-import {CARD_COUNT, type Card, type CardText} from '../../types/model';
+import {CARD_COUNT, type Card, type CardText} from '../../../types/model';
 import {computeCardLayout, type CardContent} from './cardLayout';
-import {isLengthInRange, TEXT_LIMITS} from './textLimits';
+import {isLengthInRange, TEXT_LIMITS} from '../textLimits';
 
 export const CARD_FIELDS = ['title', 'body', 'endingBlockText'] as const;
 

@@ -1,4 +1,4 @@
-import type {CardText} from '../../types/model';
+import type {CardText} from '../../../types/model';
 import {joinLines} from './markdownLines';
 
 const TITLE_LABEL = createLabelPattern('제목|타이틀|헤드라인|title|headline');
