@@ -43,7 +43,7 @@ export const generalMessages = {
     Settings: '설정',
   },
   validation: {
-    required: '꼭 입력해 주세요.',
+    required: '필수 항목이에요. 입력해 주세요.',
     tooShort: '{{min}}자 이상 입력해 주세요.',
     tooLong: '{{max, number}}자 이내로 줄여 주세요.',
     inputTooLong: '{{max, number}}자가 넘는 글은 넣을 수 없어요.',
@@ -59,7 +59,7 @@ export const generalMessages = {
   },
   recovery: {
     title: '문제가 생겼어요',
-    message: '화면을 보여 드리지 못했어요. 저장한 글은 그대로 있어요.',
+    message: '화면을 열지 못했어요. 저장한 글은 그대로 있어요.',
     goHome: '홈으로 가기',
   },
   storage: {
@@ -71,7 +71,7 @@ export const generalMessages = {
     saveFailed:
       '방금 바꾼 내용을 아직 저장하지 못했어요. 앱을 닫지 말고 저장 공간을 확인해 주세요.',
     retrySave: '다시 저장',
-    readFailed: '일부 데이터를 불러오지 못했어요. 지워진 것은 없어요.',
+    readFailed: '일부 데이터를 불러오지 못했어요. 지워진 건 아니니 안심하세요.',
     readOnlyTitle: '아직 불러오지 못했어요',
     readOnly: '불러오기 전에는 바꿀 수 없어요. 위의 ‘다시 시도’를 눌러 주세요.',
     corruptRecords:
@@ -86,6 +86,6 @@ export const generalMessages = {
     contentMissingMessage: '뒤로 가서 주제를 고르면 새로 만들 수 있어요.',
     newerFormatTitle: '앱을 업데이트해 주세요',
     newerFormatMessage:
-      '더 새로운 버전에서 저장한 데이터예요. 데이터는 그대로 있고, 업데이트하면 바로 열려요.',
+      '더 최신 버전에서 저장한 데이터예요. 데이터는 그대로 있고, 업데이트하면 바로 열려요.',
   },
 };

@@ -17,7 +17,7 @@ export const writingMessages = {
     cardsTitle: '카드뉴스 6장',
     cardsCaption: '표지, 핵심 네 가지, 마무리',
     threadTitle: '스레드 글',
-    threadCaption: '500자 안으로 짧게',
+    threadCaption: '500자 이내로 짧게',
     dataNotice: '브랜드 정보와 이 주제를 내 API 키로 Google Gemini에 보내요.',
   },
   prompt: {
@@ -31,7 +31,7 @@ export const writingMessages = {
     description:
       '카드 6장을 한 번에 채워요. 비어 있는 블로그와 스레드 글도 함께 채워요.',
     fieldLabel: 'AI 답변',
-    placeholder: '여기에 답변을 붙여 넣어요',
+    placeholder: '여기에 답변을 붙여 넣어 주세요',
     fromClipboard: '복사한 답변 붙여넣기',
     clear: '내용 지우기',
     submit: '이 답변 사용하기',
@@ -56,29 +56,28 @@ export const writingMessages = {
   generation: {
     generate: 'Gemini로 만들기',
     useGemini: 'Gemini 사용',
-    usePromptMode: '프롬프트 복사',
-    continueInPromptMode: '프롬프트로 계속하기',
+    usePromptMode: 'AI 채팅 사용',
+    continueInPromptMode: 'AI 채팅으로 만들기',
     openSettings: '설정 열기',
     running: 'Gemini가 쓰고 있어요…',
     runningHint: '길면 1분쯤 걸려요. 다른 화면으로 가도 답변은 저장돼요.',
-    postsReady: 'Gemini의 답변이 도착했어요',
+    postsReady: 'Gemini 답변이 도착했어요',
     topicsFailed: 'Gemini가 주제를 추천하지 못했어요',
     postsFailed: 'Gemini가 글을 쓰지 못했어요',
     topicsReady: '추천 주제가 도착했어요',
     errors: {
       keyRejected: {
-        title: 'API 키가 거부됐어요',
+        title: '사용할 수 없는 API 키예요',
         message: '키를 다시 붙여 넣거나 새로 발급받아 주세요.',
       },
       quotaReached: {
-        title: '사용 한도에 도달했어요',
-        message:
-          '이 키로 쓸 수 있는 양을 다 썼어요. 나중에 다시 시도해 주세요.',
+        title: '사용 한도를 다 썼어요',
+        message: '지금은 이 키로 더 만들 수 없어요. 나중에 다시 시도해 주세요.',
       },
       noConnection: {
         title: '연결할 수 없어요',
         message:
-          'Gemini의 응답이 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+          'Gemini가 응답하지 않아요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
       },
       interrupted: {
         title: '요청이 중간에 끊겼어요',
@@ -90,7 +89,7 @@ export const writingMessages = {
         message: '이 키나 지역에서는 Gemini를 지원하지 않아요.',
       },
       contentFiltered: {
-        title: 'Gemini가 답변을 거절했어요',
+        title: 'Gemini가 답할 수 없는 내용이에요',
         message: '주제를 다른 표현으로 바꿔 보세요.',
       },
       serviceUnavailable: {
@@ -103,7 +102,7 @@ export const writingMessages = {
       },
       noTopics: {
         title: '답변에 주제가 없어요',
-        message: '다시 시도하거나 테마를 바꿔 보세요.',
+        message: '다시 시도하거나 키워드를 바꿔 보세요.',
       },
     },
   },
@@ -136,9 +135,9 @@ export const writingMessages = {
       thread: '스레드 글을 찾지 못했어요',
     },
     truncated:
-      'Gemini의 답변이 중간에 끊겼을 수 있어요. 글의 끝부분을 확인해 주세요.',
+      'Gemini 답변이 중간에 끊겼을 수 있어요. 글의 끝부분을 확인해 주세요.',
     pendingAnswer:
-      '글을 고치는 동안 Gemini의 답변이 도착했어요. 쓰던 글은 그대로 두었어요.',
+      '글을 고치는 동안 Gemini 답변이 도착했어요. 쓰던 글은 그대로 두었어요.',
     usePendingAnswer: '새 답변으로 바꾸기',
     keepMyText: '내 글 그대로 두기',
   },
@@ -180,6 +179,6 @@ export const writingMessages = {
     count: '확인할 표현 {{count}}개',
     title: '확인할 표현',
     message:
-      '근거가 필요할 수 있는 표현이에요. 누르면 바로 고칠 수 있어요. 놓친 표현이 있을 수 있으니 직접 읽어 봐 주세요.',
+      '근거가 필요할 수 있는 표현이에요. 누르면 바로 고칠 수 있어요. 놓친 표현이 있을 수 있으니 직접 한 번 더 읽어 보세요.',
   },
 };
