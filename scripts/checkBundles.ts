@@ -3,13 +3,13 @@ import {execFileSync} from 'node:child_process';
 import {statSync} from 'node:fs';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import {readManifest, resolvePath} from './native/projectFiles';
+import {readManifest, resolvePath} from './support/projectFiles';
 import {
   buildReleaseBundle,
   findPackageDirectory,
   PLATFORMS,
   type BundleSource,
-} from './native/releaseBundle';
+} from './support/releaseBundle';
 
 const MAX_BYTECODE_BYTE_COUNT = 4_000_000;
 const DEVELOPMENT_SOURCE = /^(dev|test|e2e|bench)\//;

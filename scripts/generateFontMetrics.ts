@@ -1,10 +1,10 @@
 import {execFileSync} from 'node:child_process';
 import {readFileSync, writeFileSync} from 'node:fs';
-import path from 'node:path';
 import {create, type Font} from 'fontkit';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import {FONT_FAMILIES} from '../styles/tokens';
+import {resolvePath} from './support/projectFiles';
 
 type FontWeight = keyof typeof FONT_FAMILIES;
 
@@ -15,17 +15,10 @@ interface WidthRange {
   advanceWidths: Record<FontWeight, number>;
 }
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-const OUTPUT_PATH = path.join(
-  PROJECT_DIRECTORY,
-  'lib/domain/cards/fontMetrics.json',
-);
+const OUTPUT_PATH = resolvePath('lib/domain/cards/fontMetrics.json');
 
 function openFont(fontFamily: string): Font {
-  const fontPath = path.join(
-    PROJECT_DIRECTORY,
-    `assets/fonts/${fontFamily}.otf`,
-  );
+  const fontPath = resolvePath(`assets/fonts/${fontFamily}.otf`);
   const font = create(readFileSync(fontPath));
   if ('fonts' in font) {
     throw new Error(`Expected a single font in ${fontPath}, not a collection`);

@@ -1,10 +1,10 @@
 import {mkdirSync} from 'node:fs';
 import path from 'node:path';
 import sharp, {type Sharp} from 'sharp';
-import {readText, resolvePath} from './native/projectFiles';
+import {readText, resolvePath} from './support/projectFiles';
 
-const ANDROID_RESOURCES = 'android/app/src/main/res';
-const IOS_ASSETS = 'ios/HaruPost/Images.xcassets';
+const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
+const IOS_ASSET_DIRECTORY = 'ios/HaruPost/Images.xcassets';
 const ANDROID_SCALES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 
 const FULL_VIEW_BOX = '0 0 108 108';
@@ -55,34 +55,40 @@ async function writeAndroidIcons(
   density: string,
   scale: number,
 ): Promise<void> {
-  const mipmaps = `${ANDROID_RESOURCES}/mipmap-${density}`;
-  const drawables = `${ANDROID_RESOURCES}/drawable-${density}`;
-  await writePng(renderRoundedIcon(48 * scale), `${mipmaps}/ic_launcher.png`);
+  const mipmapDirectory = `${ANDROID_RESOURCE_DIRECTORY}/mipmap-${density}`;
+  const drawableDirectory = `${ANDROID_RESOURCE_DIRECTORY}/drawable-${density}`;
+  await writePng(
+    renderRoundedIcon(48 * scale),
+    `${mipmapDirectory}/ic_launcher.png`,
+  );
   await writePng(
     renderIcon(FULL_VIEW_BOX, 108 * scale),
-    `${mipmaps}/ic_launcher_foreground.png`,
+    `${mipmapDirectory}/ic_launcher_foreground.png`,
   );
   await writePng(
     await renderSilhouette(FULL_VIEW_BOX, 108 * scale),
-    `${mipmaps}/ic_launcher_monochrome.png`,
+    `${mipmapDirectory}/ic_launcher_monochrome.png`,
   );
   await writePng(
     await renderSilhouette(SYMBOL_VIEW_BOX, 24 * scale),
-    `${drawables}/ic_notification.png`,
+    `${drawableDirectory}/ic_notification.png`,
   );
-  await writePng(renderRoundedIcon(96 * scale), `${drawables}/launch_icon.png`);
+  await writePng(
+    renderRoundedIcon(96 * scale),
+    `${drawableDirectory}/launch_icon.png`,
+  );
 }
 
 async function writeIosIcons(): Promise<void> {
   // The App Store rejects an icon that has an alpha channel.
   await writePng(
     renderIcon(LAUNCHER_VIEW_BOX, 1024).removeAlpha(),
-    `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`,
+    `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/AppIcon.png`,
   );
   for (const scale of [2, 3]) {
     await writePng(
       renderRoundedIcon(96 * scale),
-      `${IOS_ASSETS}/LaunchIcon.imageset/LaunchIcon@${scale}x.png`,
+      `${IOS_ASSET_DIRECTORY}/LaunchIcon.imageset/LaunchIcon@${scale}x.png`,
     );
   }
 }

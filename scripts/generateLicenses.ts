@@ -8,12 +8,12 @@ import {
   readManifest,
   readText,
   resolvePath,
-} from './native/projectFiles';
+} from './support/projectFiles';
 import {
   buildReleaseBundle,
   findPackageDirectory,
   PLATFORMS,
-} from './native/releaseBundle';
+} from './support/releaseBundle';
 
 interface LicenseEntry {
   name: string;

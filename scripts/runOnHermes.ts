@@ -1,10 +1,11 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync} from 'node:fs';
 import path from 'node:path';
+import {resolvePath} from './support/projectFiles';
+import {runReactNativeCli} from './support/reactNativeCli';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/hermes');
-const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+const OUTPUT_DIRECTORY = resolvePath('output/hermes');
+const MAX_OUTPUT_BYTE_COUNT = 64 * 1024 * 1024;
 const HERMES_EXECUTABLES: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermes',
   darwin: 'osx-bin/hermes',
@@ -19,7 +20,7 @@ const HERMES_EXECUTABLES: Partial<Record<NodeJS.Platform, string>> = {
 export function runOnHermes(entryPath: string): string {
   return execFileSync(getHermesPath(), ['-O', '-w', bundleEntry(entryPath)], {
     encoding: 'utf8',
-    maxBuffer: MAX_OUTPUT_BYTES,
+    maxBuffer: MAX_OUTPUT_BYTE_COUNT,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
@@ -40,19 +41,14 @@ function bundleEntry(entryPath: string): string {
     `${path.parse(entryPath).name}.bundle.js`,
   );
   mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-  execFileSync(
-    process.execPath,
-    [
-      path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js'),
-      'bundle',
-      '--platform=android',
-      '--dev=false',
-      '--minify=false',
-      `--entry-file=${entryPath}`,
-      `--bundle-output=${bundlePath}`,
-      `--assets-dest=${OUTPUT_DIRECTORY}`,
-    ],
-    {cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit']},
-  );
+  runReactNativeCli([
+    'bundle',
+    '--platform=android',
+    '--dev=false',
+    '--minify=false',
+    `--entry-file=${entryPath}`,
+    `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
+  ]);
   return bundlePath;
 }

@@ -1,5 +1,5 @@
 import {writeFileSync} from 'node:fs';
-import {readManifest, readText, resolvePath} from './native/projectFiles';
+import {readManifest, readText, resolvePath} from './support/projectFiles';
 import {XCODE_PROJECT_PATH} from './native/xcodeProject';
 
 // Gradle reads package.json itself, but an Xcode build setting cannot.

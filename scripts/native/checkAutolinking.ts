@@ -4,8 +4,8 @@ import {
   listDependencyDirectories,
   readManifest,
   resolvePath,
-} from './projectFiles';
-import {runReactNativeCli} from './reactNativeCli';
+} from '../support/projectFiles';
+import {runReactNativeCli} from '../support/reactNativeCli';
 
 interface CliConfig {
   project: Record<string, object | null>;

@@ -5,8 +5,8 @@ import {
   listFiles,
   readManifest,
   resolvePath,
-} from './projectFiles';
-import {runReactNativeCli} from './reactNativeCli';
+} from '../support/projectFiles';
+import {runReactNativeCli} from '../support/reactNativeCli';
 
 export function checkCodegen(): string {
   const specNames = listDependencyDirectories().flatMap(

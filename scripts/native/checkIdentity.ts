@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {readManifest, readText} from './projectFiles';
+import {readManifest, readText} from '../support/projectFiles';
 import {listBuildSettingValues, readXcodeObjects} from './xcodeProject';
 
 const APPLICATION_ID = 'app.harupost';

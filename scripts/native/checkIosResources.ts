@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import plist from 'plist';
-import {assertPathExists, listFiles, readText} from './projectFiles';
+import {assertPathExists, listFiles, readText} from '../support/projectFiles';
 import {readXmlElements} from './xml';
 
 const APP_DIRECTORY = 'ios/HaruPost';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {assertPathExists, listFiles, readText} from './projectFiles';
+import {assertPathExists, listFiles, readText} from '../support/projectFiles';
 import {
   listBuildPhasePaths,
   listBuildSettingValues,

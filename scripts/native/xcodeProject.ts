@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import {parse} from '@bacons/xcode/json';
-import {readText} from './projectFiles';
+import {readText} from '../support/projectFiles';
 
 export const XCODE_PROJECT_PATH = 'ios/HaruPost.xcodeproj/project.pbxproj';
 

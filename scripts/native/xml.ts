@@ -1,5 +1,5 @@
 import {DOMParser, onWarningStopParsing, type Element} from '@xmldom/xmldom';
-import {readText} from './projectFiles';
+import {readText} from '../support/projectFiles';
 
 /** Returns every element in document order. Throws on malformed XML. */
 export function readXmlElements(filePath: string): Element[] {
