@@ -1,4 +1,5 @@
 import type {AiClient} from '../../types/services';
+import {isValidApiKey} from '../domain/formSchemas';
 import {AiError} from './aiError';
 import {readAnswerText, type GeminiResponse} from './geminiResponse';
 
@@ -6,8 +7,6 @@ const MODELS_URL = 'https://generativelanguage.googleapis.com/v1beta/models';
 const DEFAULT_MODEL = 'gemini-3.5-flash-lite';
 const FALLBACK_MODEL = 'gemini-flash-lite-latest';
 const TIMEOUT_MS = 60_000;
-/** Printable ASCII without spaces. Keys have no fixed prefix or length. */
-const API_KEY_FORMAT = /^[!-~]+$/;
 
 export function createGeminiClient(apiKey: string): AiClient {
   return {
@@ -23,7 +22,7 @@ async function generateText(
 ): Promise<string> {
   throwIfAborted(abortSignal);
   // fetch rejects an invalid header value with the TypeError of a network failure.
-  if (!API_KEY_FORMAT.test(apiKey)) {
+  if (!isValidApiKey(apiKey)) {
     throw new AiError('keyRejected');
   }
   const response = await requestAnswer(apiKey, prompt, abortSignal);

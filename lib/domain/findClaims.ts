@@ -9,7 +9,6 @@ import {matchRules} from './claims/matchRules';
 import {normalizeText} from './claims/normalizeText';
 
 export type {Claim} from './claims/claim';
-export type {ClaimCategory} from './claims/claimCategory';
 
 const getRuleIndex: () => RuleIndex = once(() =>
   compileRules([koreanRules, englishRules]),

@@ -59,5 +59,10 @@ export function parseApiKey(text: string): string | null {
     .replace(/[\u200b-\u200d\u2060\ufeff]/g, '')
     .trim()
     .replace(/^["'`“‘]|["'`”’]$/g, '');
-  return /^[!-~]+$/.test(apiKey) ? apiKey : null;
+  return isValidApiKey(apiKey) ? apiKey : null;
+}
+
+/** Printable ASCII without spaces. Keys have no fixed prefix or length. */
+export function isValidApiKey(apiKey: string): boolean {
+  return /^[!-~]+$/.test(apiKey);
 }

@@ -1,5 +1,9 @@
 import {addDays} from 'date-fns/addDays';
-import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+import {
+  daysInWeek,
+  millisecondsInDay,
+  millisecondsInMinute,
+} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {startOfDay} from 'date-fns/startOfDay';
 import {startOfWeek} from 'date-fns/startOfWeek';
@@ -9,8 +13,6 @@ import type {Topic} from '../../types/model';
 
 /** A local calendar day, as the timestamp of its first instant. */
 export type Day = number;
-
-export const DAYS_PER_WEEK = 7;
 
 export type DayStatus = 'done' | 'planned' | 'empty';
 
@@ -30,7 +32,7 @@ export function offsetDay(day: Day, dayCount: number): Day {
 /** Returns the days from Sunday to Saturday of the week that contains day. */
 export function getWeekDays(day: Day): Day[] {
   const firstDay = getDay(startOfWeek(day));
-  return range(DAYS_PER_WEEK).map(dayCount => offsetDay(firstDay, dayCount));
+  return range(daysInWeek).map(dayCount => offsetDay(firstDay, dayCount));
 }
 
 export function getDayStatus(schedule: ScheduleEntry[], day: Day): DayStatus {

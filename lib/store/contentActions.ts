@@ -12,6 +12,7 @@ import {
 import type {ParsedAnswer} from '../domain/parseAnswer';
 import {exceedsRecordLimit} from '../storage/serialization';
 import type {AnswerReport} from './appState';
+import {omitId} from './omitId';
 import {selectIsContentUnloaded, selectTopic} from './selectors';
 import {showToast, type StoreContext} from './storeContext';
 
@@ -74,7 +75,7 @@ export function createContentActions(context: StoreContext): ContentActions {
     setState(
       contentSet
         ? {contentSets: {...contentSets, [topicId]: contentSet}}
-        : {contentTopicIds: withoutId(contentTopicIds, topicId)},
+        : {contentTopicIds: omitId(contentTopicIds, topicId)},
     );
     return true;
   }
@@ -221,13 +222,4 @@ export function createContentActions(context: StoreContext): ContentActions {
         ),
       })),
   };
-}
-
-export function withoutId(
-  ids: ReadonlySet<string>,
-  id: string,
-): ReadonlySet<string> {
-  const remainingIds = new Set(ids);
-  remainingIds.delete(id);
-  return remainingIds;
 }

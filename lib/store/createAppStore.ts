@@ -16,9 +16,14 @@ import {
   createGenerationActions,
   type GenerationActions,
 } from './generationActions';
+import {
+  createLifecycleActions,
+  type LifecycleActions,
+} from './lifecycleActions';
 import {createLoadActions, type LoadActions} from './loadActions';
+import {createNoticeActions, type NoticeActions} from './noticeActions';
 import {createReminderActions, type ReminderActions} from './reminderActions';
-import {createSessionActions, type SessionActions} from './sessionActions';
+import {createSettingsActions, type SettingsActions} from './settingsActions';
 import type {StoreContext} from './storeContext';
 import {subscribeLaunchIndex, subscribeReminder} from './subscriptions';
 import {createTopicActions, type TopicActions} from './topicActions';
@@ -29,9 +34,11 @@ export type AppActions = ApiKeyActions &
   ContentActions &
   DatasetActions &
   GenerationActions &
+  LifecycleActions &
   LoadActions &
+  NoticeActions &
   ReminderActions &
-  SessionActions &
+  SettingsActions &
   TopicActions;
 
 export interface AppStore {
@@ -88,8 +95,10 @@ export function createAppStore(services: Services, i18n: I18n): AppStore {
       generationActions,
       reminderActions,
     ),
+    ...createLifecycleActions(context, reminderActions),
     ...createLoadActions(context, apiKeyActions, reminderActions),
-    ...createSessionActions(context, reminderActions),
+    ...createNoticeActions(context),
+    ...createSettingsActions(context),
     ...createTopicActions(context, contentActions, generationActions),
   };
   return {store, actions, services};

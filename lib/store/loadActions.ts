@@ -131,8 +131,8 @@ export function createLoadActions(
     }
   }
 
-  /** Removes what an earlier run left behind. The next launch retries a failure. */
-  async function removeLeftovers(): Promise<void> {
+  /** Removes cached exports and replaced datasets. The next launch retries a failure. */
+  async function removeStaleData(): Promise<void> {
     await Promise.allSettled([
       services.files.clearCache(),
       database.removeStaleDatasets(),
@@ -157,7 +157,7 @@ export function createLoadActions(
         refreshReminder(),
         database.flushWrites(),
         ...(isLaunch
-          ? [removeLeftovers(), loadTrackingStatus().catch(noop)]
+          ? [removeStaleData(), loadTrackingStatus().catch(noop)]
           : []),
       ]);
     },

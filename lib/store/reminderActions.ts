@@ -4,7 +4,7 @@ import {createMutex} from '../storage/createMutex';
 import {selectNextTopic} from './selectors';
 import {isWritable, updateSettings, type StoreContext} from './storeContext';
 
-/** Each action resolves false when the system could not be brought in line. */
+/** Each action resolves false when the settings are read-only or a Reminder call fails. */
 export interface ReminderActions {
   setReminderEnabled(reminderEnabled: boolean): Promise<boolean>;
   setReminderTime(reminderTime: string): Promise<boolean>;

@@ -1,5 +1,5 @@
 import type {Topic} from '../../types/model';
-import {getFirstOpenDay} from '../domain/schedule';
+import {getFirstOpenDay, type Day} from '../domain/schedule';
 import {groupTopics, type TopicGroups} from '../domain/topics';
 import type {AppState} from './appState';
 
@@ -62,7 +62,7 @@ export function selectNextTopic(state: AppState): Topic | undefined {
 /** Returns the topic that is due today, or undefined once today is done. */
 export function getTodayTopic(
   {readyTopics, usedTopics}: TopicGroups,
-  today: number,
+  today: Day,
 ): Topic | undefined {
   return getFirstOpenDay(usedTopics, today) === today
     ? readyTopics[0]

@@ -41,7 +41,7 @@ export function isWritable(
   return loadStatus === 'ready' && !unreadableParts.includes(name);
 }
 
-/** Like isWritable, but tells the user when the answer is no. */
+/** Like isWritable, but shows a toast when it returns false. */
 export function checkWritable(
   context: StoreContext,
   name: SingletonName,

@@ -1,8 +1,9 @@
 import omit from 'lodash/omit';
 import type {ContentSet, Topic} from '../../types/model';
 import {createTopic, getTitleFields, sortTopics} from '../domain/topics';
-import {withoutId, type ContentActions} from './contentActions';
+import type {ContentActions} from './contentActions';
 import type {GenerationActions} from './generationActions';
+import {omitId} from './omitId';
 import {selectTopic} from './selectors';
 import {showToast, type StoreContext} from './storeContext';
 
@@ -94,7 +95,7 @@ export function createTopicActions(
       setState({
         topics: state.topics.filter(other => other !== topic),
         contentSets: omit(state.contentSets, topicId),
-        contentTopicIds: withoutId(state.contentTopicIds, topicId),
+        contentTopicIds: omitId(state.contentTopicIds, topicId),
         answerReports: omit(state.answerReports, topicId),
       });
       database.removeTopic(topicId);

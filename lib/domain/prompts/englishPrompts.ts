@@ -1,5 +1,5 @@
 import type {BrandProfile} from '../../../types/model';
-import {joinLines, type PromptTemplates} from './promptTemplates';
+import {joinPromptLines, type PromptTemplates} from './promptTemplates';
 
 const TONE_DESCRIPTIONS: Record<BrandProfile['tone'], string> = {
   friendly: 'friendly and warm',
@@ -7,7 +7,7 @@ const TONE_DESCRIPTIONS: Record<BrandProfile['tone'], string> = {
   casual: 'casual and relaxed',
 };
 
-const COMMON_RULES = joinLines([
+const COMMON_RULES = joinPromptLines([
   'Rules',
   '- Avoid absolute or exaggerated claims, such as "lowest price", "100% guaranteed", guaranteed results or "best".',
   '- Do not invent prices, dates, addresses or testimonials.',
@@ -16,7 +16,7 @@ const COMMON_RULES = joinLines([
 ]);
 
 function formatProfile(profile: BrandProfile): string {
-  return joinLines([
+  return joinPromptLines([
     'The business',
     profile.name !== '' && `- Name: ${profile.name}`,
     `- Industry: ${profile.industry}`,
@@ -28,7 +28,7 @@ function formatProfile(profile: BrandProfile): string {
 
 export const englishPrompts: PromptTemplates = {
   formatContentRequest: (profile, values) =>
-    joinLines([
+    joinPromptLines([
       `Write a blog post, six cards and a thread post for the business below, on this topic: ${values.topicTitle}`,
       '',
       formatProfile(profile),
@@ -57,7 +57,7 @@ export const englishPrompts: PromptTemplates = {
     ]),
 
   formatTopicRequest: (profile, {topicCount, themeHint, recentTitles}) =>
-    joinLines([
+    joinPromptLines([
       `Suggest blog topics for the business below. Number of topics: ${topicCount}`,
       themeHint !== '' && `Theme: ${themeHint}`,
       '',
@@ -67,7 +67,7 @@ export const englishPrompts: PromptTemplates = {
       '- Write one topic per line, as a title of at most 60 characters, with no description.',
       '- Give every topic a different subject that helps or interests these customers.',
       recentTitles.length > 0 &&
-        joinLines([
+        joinPromptLines([
           '',
           'Do not repeat or reword these topics',
           ...recentTitles.map(title => `- ${title}`),

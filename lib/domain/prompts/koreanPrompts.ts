@@ -1,5 +1,5 @@
 import type {BrandProfile} from '../../../types/model';
-import {joinLines, type PromptTemplates} from './promptTemplates';
+import {joinPromptLines, type PromptTemplates} from './promptTemplates';
 
 const TONE_DESCRIPTIONS: Record<BrandProfile['tone'], string> = {
   friendly: '친근하고 따뜻하게',
@@ -7,7 +7,7 @@ const TONE_DESCRIPTIONS: Record<BrandProfile['tone'], string> = {
   casual: '가볍고 편안하게',
 };
 
-const COMMON_RULES = joinLines([
+const COMMON_RULES = joinPromptLines([
   '규칙',
   '- "최저가", "100% 보장", "효과 보장", "최고"처럼 단정하거나 과장하는 표현은 쓰지 마세요.',
   '- 가격, 날짜, 주소, 고객 후기를 지어내지 마세요.',
@@ -16,7 +16,7 @@ const COMMON_RULES = joinLines([
 ]);
 
 function formatProfile(profile: BrandProfile): string {
-  return joinLines([
+  return joinPromptLines([
     '가게 정보',
     profile.name !== '' && `- 상호: ${profile.name}`,
     `- 업종: ${profile.industry}`,
@@ -28,7 +28,7 @@ function formatProfile(profile: BrandProfile): string {
 
 export const koreanPrompts: PromptTemplates = {
   formatContentRequest: (profile, values) =>
-    joinLines([
+    joinPromptLines([
       `아래 가게의 블로그 글, 카드뉴스 6장, 스레드 글을 써 주세요. 주제: ${values.topicTitle}`,
       '',
       formatProfile(profile),
@@ -57,7 +57,7 @@ export const koreanPrompts: PromptTemplates = {
     ]),
 
   formatTopicRequest: (profile, {topicCount, themeHint, recentTitles}) =>
-    joinLines([
+    joinPromptLines([
       `아래 가게의 블로그 주제를 추천해 주세요. 주제 개수: ${topicCount}`,
       themeHint !== '' && `테마: ${themeHint}`,
       '',
@@ -67,7 +67,7 @@ export const koreanPrompts: PromptTemplates = {
       '- 한 줄에 주제 하나씩, 설명 없이 40자 이내의 제목만 적어 주세요.',
       '- 고객에게 도움이 되거나 흥미로운 내용으로, 서로 겹치지 않게 골라 주세요.',
       recentTitles.length > 0 &&
-        joinLines([
+        joinPromptLines([
           '',
           '아래 주제는 표현을 바꿔서도 반복하지 마세요',
           ...recentTitles.map(title => `- ${title}`),

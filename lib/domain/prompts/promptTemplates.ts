@@ -25,6 +25,6 @@ export interface PromptTemplates {
 }
 
 /** Joins the lines that are present. An empty string is a blank line. */
-export function joinLines(lines: (string | false)[]): string {
+export function joinPromptLines(lines: (string | false)[]): string {
   return lines.filter(line => line !== false).join('\n');
 }
