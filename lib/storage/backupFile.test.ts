@@ -1,5 +1,5 @@
-import {createBackup} from '../../test/faults/launchStore';
 import {
+  createBackup,
   createContentSet,
   createReadyTopic,
   PROFILE,

@@ -8,7 +8,7 @@ import {
   launchStore,
   restartStore,
   type TestStore,
-} from '../../test/faults/launchStore';
+} from '../../test/support/launchStore';
 import {parseBackup} from './backupFile';
 import {FORMAT_VERSION} from './dataset';
 

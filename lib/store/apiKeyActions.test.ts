@@ -3,9 +3,9 @@ import {
   launchStore,
   launchWithData,
   restartStore,
-  seedServices,
-} from '../../test/faults/launchStore';
+} from '../../test/support/launchStore';
 import {PROFILE} from '../../test/support/records';
+import {createServicesWithData} from '../../test/support/storedData';
 
 const API_KEY = 'secret-test-key';
 
@@ -68,7 +68,7 @@ test('keeps a key that was saved on the first run', async () => {
 });
 
 test('keeps the key when storage cannot be read', async () => {
-  const services = await seedServices();
+  const services = await createServicesWithData();
   services.apiKeyStorage.apiKey = API_KEY;
   services.storage.shouldFailReads = true;
 

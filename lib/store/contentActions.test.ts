@@ -1,13 +1,10 @@
-import {
-  findStorageKey,
-  launchWithData,
-  restartStore,
-} from '../../test/faults/launchStore';
+import {launchWithData, restartStore} from '../../test/support/launchStore';
 import {
   createBlock,
   createContentSet,
   createReadyTopic,
 } from '../../test/support/records';
+import {findStorageKey} from '../../test/support/storedData';
 
 const topic = createReadyTopic('Written');
 const newTopic = createReadyTopic('Not written');

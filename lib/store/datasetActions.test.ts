@@ -1,20 +1,22 @@
 import {setImmediate as flushPromises} from 'node:timers/promises';
 import times from 'lodash/times';
 import {
-  createBackup,
-  findStorageKey,
   launchStore,
   launchWithData,
   restartStore,
-  seedServices,
   type TestStore,
-} from '../../test/faults/launchStore';
+} from '../../test/support/launchStore';
 import {
   createAnswerText,
+  createBackup,
   createContentSet,
   createReadyTopic,
   createSettings,
 } from '../../test/support/records';
+import {
+  createServicesWithData,
+  findStorageKey,
+} from '../../test/support/storedData';
 import {MAX_BACKUP_BYTE_COUNT} from '../storage/backupFile';
 
 const topic = createReadyTopic('Current');
@@ -64,7 +66,7 @@ describe('exportBackup', () => {
   });
 
   test('includes a corrupt value whose recovery copy is not written yet', async () => {
-    const services = await seedServices(DATA);
+    const services = await createServicesWithData(DATA);
     services.storage.values.set(findStorageKey(services, 'profile'), '{"name');
     services.storage.shouldFailWrites = true;
     const app = await launchStore(services);
@@ -174,7 +176,7 @@ describe('restoreBackup', () => {
   });
 
   test('is not mixed with the result of a slow Retry', async () => {
-    const services = await seedServices(DATA);
+    const services = await createServicesWithData(DATA);
     services.storage.isKeyUnreadable = key => key.includes('/topic/');
     const app = await launchStore(services);
     services.storage.clearFailures();

@@ -2,17 +2,17 @@ import times from 'lodash/times';
 import {createI18n} from '../../locales/createI18n';
 import type {FakeServices} from '../../test/fakes/createFakeServices';
 import {
-  createBackup,
-  findStorageKey,
   launchStore,
   launchWithData,
   restartStore,
-} from '../../test/faults/launchStore';
+} from '../../test/support/launchStore';
 import {
+  createBackup,
   createContentSet,
   createReadyTopic,
   createUsedTopic,
 } from '../../test/support/records';
+import {findStorageKey} from '../../test/support/storedData';
 import {createAppStore} from './createAppStore';
 import {selectNextTopic, selectTopicCount} from './selectors';
 

@@ -1,18 +1,20 @@
 import times from 'lodash/times';
 import {
-  createBackup,
-  findStorageKey,
   launchStore,
   launchWithData,
   restartStore,
-  seedServices,
-} from '../../test/faults/launchStore';
+} from '../../test/support/launchStore';
 import {
+  createBackup,
   createBlock,
   createContentSet,
   createReadyTopic,
   PROFILE,
 } from '../../test/support/records';
+import {
+  createServicesWithData,
+  findStorageKey,
+} from '../../test/support/storedData';
 import {createI18n} from '../../locales/createI18n';
 import {FORMAT_VERSION} from '../storage/dataset';
 import {POINTER_KEY} from '../storage/datasetPointer';
@@ -29,7 +31,7 @@ const DATA = {
 };
 
 async function launchWithCorruptRecord(recordKey: string) {
-  const services = await seedServices(DATA);
+  const services = await createServicesWithData(DATA);
   services.storage.values.set(
     findStorageKey(services, recordKey),
     CORRUPT_VALUE,
@@ -38,7 +40,7 @@ async function launchWithCorruptRecord(recordKey: string) {
 }
 
 async function launchWithUnreadableKeys(keyPart: string) {
-  const services = await seedServices(DATA);
+  const services = await createServicesWithData(DATA);
   services.storage.isKeyUnreadable = key => key.includes(keyPart);
   return launchStore(services);
 }
@@ -73,7 +75,7 @@ describe('launch', () => {
 
   test('refuses to write a record that has not been read yet', async () => {
     const {actions} = createAppStore(
-      await seedServices(DATA),
+      await createServicesWithData(DATA),
       createI18n('en'),
     );
 
@@ -81,7 +83,7 @@ describe('launch', () => {
   });
 
   test('leaves data of a newer format untouched', async () => {
-    const services = await seedServices(DATA);
+    const services = await createServicesWithData(DATA);
     const {values} = services.storage;
     values.set(
       POINTER_KEY,
@@ -97,7 +99,7 @@ describe('launch', () => {
 });
 
 describe('a corrupt record', () => {
-  test('costs only that record', async () => {
+  test('affects no other record', async () => {
     const {getState} = await launchWithCorruptRecord(secondTopic.id);
 
     expect(getState()).toMatchObject({

@@ -1,9 +1,6 @@
-import {
-  launchStore,
-  launchWithData,
-  seedServices,
-} from '../../test/faults/launchStore';
+import {launchStore, launchWithData} from '../../test/support/launchStore';
 import {createSettings} from '../../test/support/records';
+import {createServicesWithData} from '../../test/support/storedData';
 
 const STORED_ID = 'stored-id';
 const DATA = {
@@ -74,7 +71,7 @@ test('ends rapid changes with one reminder at the last time', async () => {
 });
 
 test('leaves the reminder scheduled when the settings are unreadable', async () => {
-  const services = await seedServices(DATA);
+  const services = await createServicesWithData(DATA);
   await launchStore(services);
   services.storage.isKeyUnreadable = key => key.endsWith('/settings');
 

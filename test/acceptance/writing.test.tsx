@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  CARD_INDEXES,
   createAnswerText,
   createBlock,
   createReadyTopic,
@@ -17,8 +18,6 @@ import {
   pasteWholeAnswer,
   submitAnswer,
 } from '../support/writingActions';
-
-const CARD_INDEXES = [1, 2, 3, 4, 5, 6];
 
 setUpScreenTests();
 

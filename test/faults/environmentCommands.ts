@@ -32,8 +32,8 @@ function injectFault({storage}: Simulation, choice: number) {
   selectItem(FAULTS, choice)!(storage, Math.floor(choice / FAULTS.length));
 }
 
-/** Returns the only part of the model that a corrupt value at key may cost. */
-function getCorruptionCost(
+/** Returns the only part of the model that a corrupt value at key may change. */
+function getChangesAfterCorruption(
   {model, storage}: Simulation,
   key: string,
 ): Partial<DataModel> {
@@ -89,7 +89,7 @@ function corruptRecord(simulation: Simulation, choice: number) {
   simulation.storage.values.set(key, rawValue);
   simulation.resetModel({
     ...simulation.model,
-    ...getCorruptionCost(simulation, key),
+    ...getChangesAfterCorruption(simulation, key),
   });
   if (key !== POINTER_KEY) {
     simulation.corruptValues.push(rawValue);

@@ -120,13 +120,20 @@ describe('backup', () => {
 });
 
 describe('restore', () => {
-  test('shows what the file holds, and Cancel changes nothing', async () => {
+  test('shows what the file holds', async () => {
     const services = await openBackup();
 
     await pickFile(services, BACKUP_TEXT);
+
     expect(screen.getByLabelText('Restore this backup?')).toHaveTextContent(
       /Restored shopBacked up on Mar 1, 2027.*1 topic1 post · 1 brand block/,
     );
+  });
+
+  test('Cancel changes nothing', async () => {
+    const services = await openBackup();
+    await pickFile(services, BACKUP_TEXT);
+
     await pressButton('Cancel');
 
     expect(await readStoredTitles(services)).toEqual(['Current topic']);
@@ -158,21 +165,21 @@ describe('restore', () => {
     const contentSets = topics.map(topic =>
       createContentSet(topic, {blogText: `${topic.title} 가나다`.repeat(100)}),
     );
-    const oldPhone = await openBackup({topics, contentSets});
+    const sourceServices = await openBackup({topics, contentSets});
     await pressButton('Back up');
     screen.unmount();
-    const newPhone = await openBackup();
-    newPhone.storage.writeDelayMs = WRITE_DELAY_MS;
+    const targetServices = await openBackup();
+    targetServices.storage.writeDelayMs = WRITE_DELAY_MS;
 
-    await restoreFile(newPhone, oldPhone.files.savedFiles[0].text);
+    await restoreFile(targetServices, sourceServices.files.savedFiles[0].text);
     await advanceTime(5 * WRITE_DELAY_MS);
     const {now} = screen.getByRole('progressbar').props.accessibilityValue;
     await advanceTime(50 * WRITE_DELAY_MS);
 
     expect(now).toBeGreaterThan(0);
     expect(now).toBeLessThan(100);
-    expect(await readStoredData(newPhone)).toEqual(
-      await readStoredData(oldPhone),
+    expect(await readStoredData(targetServices)).toEqual(
+      await readStoredData(sourceServices),
     );
   });
 

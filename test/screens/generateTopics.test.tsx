@@ -72,17 +72,24 @@ describe('prompt mode', () => {
     },
   );
 
-  test('copies and shares a prompt with the brand, count, theme and recent titles', async () => {
-    const {clipboard, sharing} = await openGenerateTopics();
+  test('copies a prompt with the brand, count, theme and recent titles', async () => {
+    const {clipboard} = await openGenerateTopics();
     await enterText(COUNT_LABEL, '77');
     await enterText('Theme (optional)', 'Rainy days');
 
     await pressButton('Copy');
-    await pressButton('Share');
 
     [PROFILE.intro, '77', 'Rainy days', 'Bean origins'].forEach(expected =>
       expect(clipboard.text).toContain(expected),
     );
+  });
+
+  test('shares the prompt that it copies', async () => {
+    const {clipboard, sharing} = await openGenerateTopics();
+    await pressButton('Copy');
+
+    await pressButton('Share');
+
     expect(sharing.sharedTexts).toEqual([clipboard.text]);
   });
 
@@ -234,15 +241,22 @@ describe('in-app mode', () => {
     return openGenerateTopics(services);
   }
 
-  test('a double tap sends one request, with progress until the checklist shows', async () => {
+  test('a double tap sends one request', async () => {
     const {aiClient} = await openWithKey();
 
     await pressButtonTwice('Generate');
+
+    expect(aiClient.prompts).toHaveLength(1);
+  });
+
+  test('shows progress until the checklist opens', async () => {
+    const {aiClient} = await openWithKey();
+
+    await pressButton('Generate');
     expect(screen.getByText('Gemini is writing…')).toBeOnTheScreen();
     aiClient.resolvePending('Latte art\nCold brew');
     await advanceTime();
 
-    expect(aiClient.prompts).toHaveLength(1);
     expect(getControlNames('checkbox')).toEqual(['Latte art', 'Cold brew']);
   });
 

@@ -108,7 +108,7 @@ test.each([
   [4, []],
   [3, ['Only 3 topics left, Generate more for the weeks ahead.']],
   [1, ['Only 1 topic left, Generate more for the weeks ahead.']],
-])('with %i ready topics, the nudge is %j', async (readyCount, expected) => {
+])('with %i ready topics, the notice is %j', async (readyCount, expected) => {
   const topics = createReadyTopics(...TITLES.slice(0, readyCount));
 
   await renderApp({data: {topics}});

@@ -212,7 +212,7 @@ describe('"Mark as used"', () => {
     expect(screen.getByText('Done for today')).toBeOnTheScreen();
   });
 
-  test('keeps the posts, and is not offered again', async () => {
+  test('keeps the posts', async () => {
     await openDraft();
     await enterText('Blog post', 'Latest text');
 
@@ -220,6 +220,14 @@ describe('"Mark as used"', () => {
     await pressButton('Open today’s posts');
 
     expect(getInputText('Blog post')).toBe('Latest text');
+  });
+
+  test('is not offered again', async () => {
+    await openDraft();
+
+    await pressButton('Mark as used');
+    await pressButton('Open today’s posts');
+
     expect(screen.queryByRole('button', {name: 'Mark as used'})).toBeNull();
   });
 });

@@ -1,7 +1,12 @@
 import {createEmptyContentSet} from '../../lib/domain/contentSets';
 import {createId} from '../../lib/domain/createId';
 import {createTopic} from '../../lib/domain/topics';
-import {DEFAULT_SETTINGS, type Dataset} from '../../lib/storage/dataset';
+import type {Backup} from '../../lib/storage/backupFile';
+import {
+  DEFAULT_SETTINGS,
+  FORMAT_VERSION,
+  type Dataset,
+} from '../../lib/storage/dataset';
 import type {
   BrandBlock,
   BrandProfile,
@@ -10,7 +15,7 @@ import type {
   Topic,
 } from '../../types/model';
 
-const CARD_INDEXES = [1, 2, 3, 4, 5, 6];
+export const CARD_INDEXES = [1, 2, 3, 4, 5, 6];
 
 export const PROFILE: BrandProfile = {
   id: 'profile',
@@ -41,6 +46,15 @@ export function createDataset(overrides: Partial<Dataset> = {}): Dataset {
     contentSets: [],
     recoveredValues: [],
     ...overrides,
+  };
+}
+
+export function createBackup(data: Partial<Dataset> = {}): Backup {
+  return {
+    applicationId: 'app.harupost',
+    formatVersion: FORMAT_VERSION,
+    createdAt: '2027-01-05T00:00:00.000Z',
+    data: createDataset(data),
   };
 }
 

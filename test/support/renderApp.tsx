@@ -1,12 +1,11 @@
 import {act, render, screen} from '@testing-library/react-native';
 import App from '../../App';
-import {createDatabase} from '../../lib/storage/createDatabase';
 import type {Dataset} from '../../lib/storage/dataset';
 import {
   createFakeServices,
   type FakeServices,
 } from '../fakes/createFakeServices';
-import {createDataset} from './records';
+import {writeStoredData} from './storedData';
 
 interface RenderOptions {
   /** Stored before launch, over a dataset that has only a brand. Null is a fresh install. */
@@ -20,8 +19,7 @@ export async function renderApp({
   services = createFakeServices(),
 }: RenderOptions = {}) {
   if (data) {
-    await createDatabase(services.storage).replaceDataset(createDataset(data));
-    services.storage.clearLogs();
+    await writeStoredData(services, data);
   }
   render(<App services={services} />);
   await advanceTime();

@@ -7,10 +7,19 @@ import {
 import {FakeStorage} from '../fakes/FakeStorage';
 import {createDataset} from './records';
 
+/** Stores data over a dataset that has only a brand, and logs no write for it. */
+export async function writeStoredData(
+  {storage}: FakeServices,
+  data: Partial<Dataset>,
+) {
+  await createDatabase(storage).replaceDataset(createDataset(data));
+  storage.clearLogs();
+}
+
 /** Returns services whose storage holds data, so a test can inject faults before launch. */
 export async function createServicesWithData(data: Partial<Dataset> = {}) {
   const services = createFakeServices();
-  await createDatabase(services.storage).replaceDataset(createDataset(data));
+  await writeStoredData(services, data);
   return services;
 }
 
@@ -25,4 +34,8 @@ export async function readStoredData({storage}: FakeServices) {
 
 export async function readStoredTitles(services: FakeServices) {
   return (await readStoredData(services)).topics.map(topic => topic.title);
+}
+
+export function findStorageKey({storage}: FakeServices, recordKey: string) {
+  return [...storage.values.keys()].find(key => key.endsWith(`/${recordKey}`))!;
 }
