@@ -57,6 +57,9 @@ export function DayCell({
       style={styles.cell}>
       <View style={styles.content}>
         <View
+          // Android creates a flattened view from its changed props only, so a
+          // transparent circle would lose its radius on gaining a color or border.
+          collapsable={false}
           style={[
             styles.circle,
             {backgroundColor: colors.background},
