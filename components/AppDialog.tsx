@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {createStylesHook} from '../styles/theme';
@@ -36,6 +36,8 @@ interface AppDialogProps {
 
 /** A dialog that is open while it is mounted. */
 export function AppDialog(props: AppDialogProps): ReactElement {
+  // The input behind the dialog would otherwise keep receiving keystrokes.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <DialogModal {...props} />

@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import clamp from 'lodash/clamp';
 import noop from 'lodash/noop';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {SPACING} from '../styles/tokens';
@@ -20,7 +21,7 @@ interface FormScrollViewProps {
   bottomPadding?: number;
 }
 
-/** A screen's scrolling content. It keeps the focused field above the keyboard. */
+/** A screen's scrolling content. It keeps the focused field visible while the keyboard is open. */
 export function FormScrollView({
   children,
   gap = SPACING.md,
@@ -40,8 +41,11 @@ export function FormScrollView({
       (_left, top, _width, height) => {
         const minOffset =
           top + height + SPACING.md - viewportRef.current.height;
-        if (viewportRef.current.offset < minOffset) {
-          scrollViewRef.current?.scrollTo({y: minOffset});
+        // Content above the field can shrink when the keyboard opens.
+        const maxOffset = Math.max(minOffset, top);
+        const offset = clamp(viewportRef.current.offset, minOffset, maxOffset);
+        if (offset !== viewportRef.current.offset) {
+          scrollViewRef.current?.scrollTo({y: offset});
         }
       },
     );

@@ -56,6 +56,7 @@ export function TextField({
   error,
   selectionRequest,
   accessory,
+  autoFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -102,6 +103,7 @@ export function TextField({
             onBlur?.();
           }}
           {...selectionProps}
+          autoFocus={autoFocus || selectionProps.autoFocus}
           {...inputProps}
         />
         {accessory}
@@ -109,7 +111,8 @@ export function TextField({
       {(error ?? hint) !== undefined && (
         <AppText
           variant="caption"
-          aria-live="polite"
+          // Native Text ignores aria-live.
+          accessibilityLiveRegion="polite"
           color={error ? palette.error : palette.mutedText}>
           {error ?? hint}
         </AppText>

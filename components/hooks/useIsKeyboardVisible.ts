@@ -1,16 +1,12 @@
-import {useEffect, useState} from 'react';
-import {Keyboard, Platform} from 'react-native';
+import {createContext, useContext} from 'react';
+
+/**
+ * AppFrame tracks the keyboard for all screens. A component that subscribed by
+ * itself could mount while the iOS keyboard closes: keyboardWillHide has fired
+ * by then, but Keyboard.isVisible() is still true.
+ */
+export const KeyboardVisibilityContext = createContext(false);
 
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    // The same events as KeyboardAvoidingView, so both change in one layout.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
+  return useContext(KeyboardVisibilityContext);
 }

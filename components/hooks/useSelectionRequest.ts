@@ -8,6 +8,7 @@ export interface TextRange {
 
 interface SelectionProps {
   ref: RefObject<TextInput | null>;
+  autoFocus: boolean;
   selection: TextRange | undefined;
 }
 
@@ -36,5 +37,7 @@ export function useSelectionRequest(
     }
   }, [selection]);
 
-  return {ref, selection};
+  // On a screen that is still opening, focus() can precede the native input's
+  // attachment to the window and then opens no keyboard. autoFocus waits for it.
+  return {ref, autoFocus: request !== undefined, selection};
 }

@@ -9,8 +9,9 @@ import {
 import {useAppState, useServices} from '../../lib/store/hooks';
 import {createStylesHook} from '../../styles/theme';
 import {DialogRegistrationContext} from '../AppDialog';
-import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
+import {KeyboardVisibilityContext} from '../hooks/useIsKeyboardVisible';
 import {StorageNotices} from './StorageNotices';
+import {useKeyboardSubscription} from './useKeyboardSubscription';
 
 const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 
@@ -27,7 +28,7 @@ interface AppFrameProps {
 export function AppFrame({children, hasAdSlot}: AppFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardSubscription();
   const {AdBanner} = useServices();
   const isTrackingGranted = useAppState(state => state.isTrackingGranted);
   const [openDialogCount, setOpenDialogCount] = useState(0);
@@ -44,6 +45,9 @@ export function AppFrame({children, hasAdSlot}: AppFrameProps): ReactElement {
           <Portal.Host>
             <View
               aria-hidden={openDialogCount > 0}
+              // aria-hidden would otherwise unflatten this view, which detaches
+              // the native screens whenever a dialog opens or closes.
+              collapsable={false}
               style={[
                 styles.root,
                 {
@@ -54,7 +58,9 @@ export function AppFrame({children, hasAdSlot}: AppFrameProps): ReactElement {
               ]}>
               <StorageNotices />
               <SafeAreaInsetsContext value={NO_INSETS}>
-                {children}
+                <KeyboardVisibilityContext value={isKeyboardVisible}>
+                  {children}
+                </KeyboardVisibilityContext>
               </SafeAreaInsetsContext>
               <View
                 style={[

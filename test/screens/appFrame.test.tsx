@@ -1,5 +1,11 @@
-import {act, screen} from '@testing-library/react-native';
-import {AccessibilityInfo, DeviceEventEmitter} from 'react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Keyboard,
+  ScrollView,
+  View,
+} from 'react-native';
 import {FORMAT_VERSION} from '../../lib/storage/dataset';
 import {POINTER_KEY} from '../../lib/storage/datasetPointer';
 import {createFakeServices} from '../fakes/createFakeServices';
@@ -11,6 +17,7 @@ import {
 } from '../support/planningActions';
 import {getButton, getHeading, queryButton} from '../support/queries';
 import {
+  createBlock,
   createContentSet,
   createReadyTopic,
   createReadyTopics,
@@ -28,10 +35,17 @@ import {
   pressButton,
   pressTab,
 } from '../support/userActions';
+import {openDraft, renderBlockList} from '../support/writingActions';
 
 const AD_TEXT = 'Non-personalized ad';
 
 setUpScreenTests();
+
+async function emitKeyboardEvent(eventName: string) {
+  const endCoordinates = {screenX: 0, screenY: 500, width: 390, height: 344};
+  act(() => DeviceEventEmitter.emit(eventName, {endCoordinates}));
+  await advanceTime();
+}
 
 describe('ad slot', () => {
   test('is personalized once tracking is granted', async () => {
@@ -210,27 +224,86 @@ describe('Android’s back button', () => {
   });
 });
 
+describe('keyboard', () => {
+  afterEach(async () => {
+    await emitKeyboardEvent('keyboardDidHide');
+    jest.mocked(View.prototype.measureLayout).mockReset();
+  });
+
+  test('a tab that mounts while the iOS keyboard closes treats it as closed', async () => {
+    await openDraft();
+    await emitKeyboardEvent('keyboardWillShow');
+    await emitKeyboardEvent('keyboardDidShow');
+    await emitKeyboardEvent('keyboardWillHide');
+
+    await pressTab('Thread');
+    await emitKeyboardEvent('keyboardDidHide');
+
+    expect(queryButton('Hide keyboard')).toBeNull();
+  });
+
+  test('closes when a dialog opens over a form', async () => {
+    await renderApp();
+    await pressButton('Add topic');
+    await enterText('Topic title', 'Latte art');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Close');
+
+    expect(dismiss).toHaveBeenCalledTimes(1);
+  });
+
+  test('opens through autoFocus on a screen that opens at a claim', async () => {
+    await renderBlockList([createBlock('The lowest price in town.')]);
+    await pressButton(/phrase to check/);
+
+    await pressButton(/Lowest price/);
+
+    expect(getInput('Text')).toHaveProp('autoFocus', true);
+  });
+
+  test.each([
+    ['below', 700, 512],
+    ['above', 160, 160],
+  ])(
+    'scrolls to a focused field %s the viewport',
+    async (_position, fieldTop, expectedOffset) => {
+      await renderApp();
+      await pressButton('Add topic');
+      const input = getInput('Topic title');
+      const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+      jest
+        .mocked(View.prototype.measureLayout)
+        .mockImplementation((_ancestor, onSuccess) =>
+          onSuccess(0, fieldTop, 350, 100),
+        );
+      const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1)!;
+      fireEvent(scrollView, 'layout', {nativeEvent: {layout: {height: 300}}});
+      fireEvent.scroll(scrollView, {nativeEvent: {contentOffset: {y: 355}}});
+      fireEvent(input, 'focus');
+
+      await emitKeyboardEvent('keyboardDidShow');
+
+      expect(scrollTo).toHaveBeenLastCalledWith({y: expectedOffset});
+    },
+  );
+});
+
 describe.each([
   ['ios', 'keyboardWill', [['Couldn’t update the reminder.']]],
   ['android', 'keyboardDid', []],
 ] as const)('on %s', (platform, eventPrefix, expectedAnnouncements) => {
   beforeEach(() => setPlatform(platform));
 
-  async function emitKeyboardEvent(phase: 'Show' | 'Hide') {
-    const endCoordinates = {screenX: 0, screenY: 500, width: 390, height: 344};
-    act(() => DeviceEventEmitter.emit(eventPrefix + phase, {endCoordinates}));
-    await advanceTime();
-  }
-
   test('the tab bar and the ad slot are hidden while the keyboard is open', async () => {
     await renderTab('Settings', {
       services: createFakeServices({AdBanner: LoadedAdBanner}),
     });
 
-    await emitKeyboardEvent('Show');
+    await emitKeyboardEvent(`${eventPrefix}Show`);
     expect(screen.queryByRole('tab')).toBeNull();
     expect(screen.queryByText(AD_TEXT)).toBeNull();
-    await emitKeyboardEvent('Hide');
+    await emitKeyboardEvent(`${eventPrefix}Hide`);
 
     expect(screen.getAllByRole('tab')).toHaveLength(4);
     expect(screen.getByText(AD_TEXT)).toBeOnTheScreen();
