@@ -8,7 +8,9 @@ export function LoadingIndicator(): ReactElement {
   const palette = usePalette();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      // The native indicator ignores aria-label.
+      accessibilityLabel={t('common.loading')}
       color={palette.primary}
       style={styles.indicator}
     />

@@ -7,6 +7,7 @@ import {AppIcon, type IconName} from './AppIcon';
 import {AppIconButton} from './AppIconButton';
 import {AppText} from './AppText';
 import {useAnnouncement} from './hooks/useAnnouncement';
+import {LiveRegion} from './LiveRegion';
 import {TextLink, type LinkAction} from './TextLink';
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -35,9 +36,8 @@ export function Notice({
   const {background, foreground} = getToneColors(usePalette(), tone);
   useAnnouncement(title ? `${title}. ${message}` : message);
   return (
-    <View
+    <LiveRegion
       role="alert"
-      aria-live="polite"
       style={[styles.notice, {backgroundColor: background}]}>
       <View style={styles.icon}>
         <AppIcon name={TONE_ICONS[tone]} size={18} color={foreground} />
@@ -70,7 +70,7 @@ export function Notice({
           onPress={onDismiss}
         />
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -5,6 +5,7 @@ import {createStylesHook} from '../styles/theme';
 import {SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
 import {useAnnouncement} from './hooks/useAnnouncement';
+import {LiveRegion} from './LiveRegion';
 
 const BAR_HEIGHT = 6;
 
@@ -21,7 +22,7 @@ export function ProgressStatus({
   const styles = useStyles();
   useAnnouncement(label);
   return (
-    <View aria-live="polite" style={styles.container}>
+    <LiveRegion style={styles.container}>
       <AppText variant="bodyStrong">{label}</AppText>
       <View style={styles.barFrame}>
         <ProgressBar
@@ -31,7 +32,7 @@ export function ProgressStatus({
           style={styles.bar}
         />
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 

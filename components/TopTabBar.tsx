@@ -1,10 +1,11 @@
 import type {MaterialTopTabBarProps} from '@react-navigation/material-top-tabs';
 import type {ReactElement} from 'react';
-import {Keyboard, View} from 'react-native';
+import {Keyboard} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {createStylesHook, usePalette} from '../styles/theme';
 import {COMPACT_FONT_SCALE_LIMIT, SIZES} from '../styles/tokens';
 import {AppText} from './AppText';
+import {TabList} from './TabList';
 
 export function renderTopTabBar(props: MaterialTopTabBarProps): ReactElement {
   return <TopTabBar {...props} />;
@@ -18,7 +19,7 @@ function TopTabBar({
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <View role="tablist" style={styles.bar}>
+    <TabList style={styles.bar}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const title = descriptors[route.key]?.options.title;
@@ -42,7 +43,7 @@ function TopTabBar({
           </TouchableRipple>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

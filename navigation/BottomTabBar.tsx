@@ -6,6 +6,7 @@ import {TouchableRipple} from 'react-native-paper';
 import {AppIcon, type IconName} from '../components/AppIcon';
 import {AppText} from '../components/AppText';
 import {useIsKeyboardVisible} from '../components/hooks/useIsKeyboardVisible';
+import {TabList} from '../components/TabList';
 import {createStylesHook, usePalette} from '../styles/theme';
 import {COMPACT_FONT_SCALE_LIMIT, SPACING} from '../styles/tokens';
 import type {TabParamList} from './routeTypes';
@@ -31,7 +32,7 @@ export function BottomTabBar({
     return null;
   }
   return (
-    <View role="tablist" style={styles.bar}>
+    <TabList style={styles.bar}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
         const isSelected = index === state.index;
@@ -61,7 +62,7 @@ export function BottomTabBar({
           </TouchableRipple>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

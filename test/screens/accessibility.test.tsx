@@ -3,6 +3,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
+import isMatch from 'lodash/isMatch';
 import {pasteTopicList} from '../support/planningActions';
 import {
   createBlock,
@@ -11,7 +12,11 @@ import {
   createUsedTopic,
 } from '../support/records';
 import {renderApp} from '../support/renderApp';
-import {getMarchDate, setUpScreenTests} from '../support/systemEvents';
+import {
+  getMarchDate,
+  setPlatform,
+  setUpScreenTests,
+} from '../support/systemEvents';
 import {pressButton, pressTab} from '../support/userActions';
 
 setUpScreenTests();
@@ -38,6 +43,13 @@ function getControls() {
           firstText?.children.join(''),
       };
     });
+}
+
+function findNativeViews(expectedProps: Record<string, unknown>) {
+  return screen.root.findAll(
+    ({type, props}) =>
+      typeof type === 'string' && isMatch(props, expectedProps),
+  );
 }
 
 function expectNamedControls() {
@@ -111,4 +123,54 @@ test('a dialog hides the screen behind it', async () => {
     'Cancel',
     'Delete all',
   ]);
+});
+
+test.each([
+  ['ios', {accessibilityRole: 'tabbar'}],
+  ['android', {role: 'tablist'}],
+] as const)(
+  'the tabs have a native parent whose role %s supports',
+  async (platform, roleProps) => {
+    setPlatform(platform);
+
+    await renderApp();
+
+    const [tabList] = findNativeViews({collapsable: false, ...roleProps});
+    expect(within(tabList).getAllByRole('tab')).toHaveLength(4);
+  },
+);
+
+test('a field error is a native live region', async () => {
+  await renderApp();
+  await pressButton('Add topic');
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/at least/i)).toHaveProp(
+    'accessibilityLiveRegion',
+    'polite',
+  );
+});
+
+describe('view flattening', () => {
+  test('keeps the text of a notice inside its live region', async () => {
+    await renderApp({data: {profile: null}});
+
+    await pressTab('Topic bank');
+    await pressButton('Generate topics');
+
+    expect(
+      findNativeViews({'aria-live': 'polite', collapsable: false}),
+    ).toHaveLength(1);
+  });
+
+  test('spares the view that a dialog hides', async () => {
+    await renderApp();
+    await pressTab('Settings');
+
+    await pressButton('Delete all data');
+
+    const [hiddenView] = findNativeViews({'aria-hidden': true});
+    expect(hiddenView.props.collapsable).toBe(false);
+  });
 });
