@@ -31,6 +31,7 @@ export const generalMessages = {
   dateFormats: {
     short: 'MMM d',
     shortWithYear: 'MMM d, yyyy',
+    shortWithWeekday: 'EEE, MMM d',
     full: 'EEEE, MMMM d',
     month: 'MMMM yyyy',
     weekday: 'EEEE',

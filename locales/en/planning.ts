@@ -37,7 +37,7 @@ export const planningMessages = {
     noBrandTitle: 'Add your brand, then create topics.',
     noBrandCaption: 'Enter it once. Every post uses it.',
     noTopicsTitle: 'What will you post about?',
-    noTopicsCaption: 'Get up to 100 topics at once and keep the ones you like.',
+    noTopicsCaption: 'Get up to 100 ideas and keep the ones you like.',
     unreadableTitle: 'Your data hasn’t loaded',
     unreadableCaption: 'Tap Retry at the top. You can add topics meanwhile.',
     fewTopicsLeft: 'Only {{count}} topics left',
@@ -57,7 +57,7 @@ export const planningMessages = {
   },
   brand: {
     title: 'Brand',
-    description: 'Tell us about your business once. Every prompt uses it.',
+    description: 'Describe your business once for every post.',
     required:
       'Set up your brand first, so that posts sound like your business.',
     name: 'Business name',
@@ -90,7 +90,11 @@ export const planningMessages = {
     emptyMessage:
       'Save a greeting or a booking note once, and it goes into your posts as often as you choose.',
     text: 'Text',
-    textPlaceholder: 'Book through the link in our profile.',
+    textPlaceholders: {
+      intro: 'Hello from your neighborhood shop.',
+      middle: 'We’re open every day until 7.',
+      ending: 'Book through the link in our profile.',
+    },
     position: 'Position',
     positions: {
       intro: 'Intro',
@@ -138,6 +142,7 @@ export const planningMessages = {
     titleHint: 'We’ll tell you if it overlaps a topic you already have.',
     added: '{{count}} topics added',
     added_one: 'Topic added',
+    writeNow: 'Write now',
     renamed: 'Topic renamed',
     markedUsed: 'Marked as used',
     movedToReady: 'Moved to Ready',
@@ -164,6 +169,8 @@ export const planningMessages = {
     countError: 'Enter a whole number from 1 to {{max}}.',
     theme: 'Theme (optional)',
     themePlaceholder: 'Spring, beginner tips, gifts…',
+    dataNotice:
+      'Your brand, the theme and your recent topic titles are sent to Google Gemini with your key.',
   },
   checklist: {
     found: '{{count}} topics found',

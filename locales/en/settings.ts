@@ -26,7 +26,7 @@ export const settingsMessages = {
         'Optional: with a key, posts are written inside the app. Google bills the key’s holder, receives your prompts, and may use free-tier prompts to improve its products.',
       help: 'How to get a key',
       helpSteps:
-        '1. Open Google AI Studio and sign in.\n2. Create an API key and copy it.\n3. Paste it here and tap Test.\n\nYou must be 18 or older. People at Google may read free-tier prompts, so keep personal information out of your brand and topics.',
+        '1. Sign in to Google AI Studio.\n2. Create an API key and copy it.\n3. Paste it here and tap Test.\n\nYou must be 18 or older. People at Google may read free-tier prompts, so keep personal information out of your brand and topics.',
       openPage: 'Open AI Studio',
       remove: 'Remove key',
       removeTitle: 'Remove your key?',

@@ -160,7 +160,7 @@ export const writingMessages = {
       endingBlockText: 'Ending block',
     },
     endingHint: 'Shown in its own box. Editing it changes this card only.',
-    shortenField: 'Shorten this to {{max}} characters so that it reads well.',
+    shortenField: 'Shorten this to {{max}} characters or fewer.',
     truncated:
       'Some text doesn’t fit and is cut off on the image. Shorten it or remove line breaks.',
     warningLabels: {

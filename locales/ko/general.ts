@@ -31,6 +31,7 @@ export const generalMessages = {
   dateFormats: {
     short: 'M월 d일',
     shortWithYear: 'yyyy년 M월 d일',
+    shortWithWeekday: 'M월 d일 (EEE)',
     full: 'M월 d일 EEEE',
     month: 'yyyy년 M월',
     weekday: 'EEEE',
@@ -49,8 +50,8 @@ export const generalMessages = {
     inputTooLong: '{{max, number}}자가 넘는 글은 넣을 수 없어요.',
   },
   unsaved: {
-    title: '저장하지 않고 나갈까요?',
-    message: '입력한 내용이 사라져요.',
+    title: '입력한 내용을 버릴까요?',
+    message: '저장하지 않은 내용은 사라져요.',
     keepEditing: '계속 쓰기',
   },
   export: {
@@ -86,6 +87,6 @@ export const generalMessages = {
     contentMissingMessage: '뒤로 가서 주제를 고르면 새로 만들 수 있어요.',
     newerFormatTitle: '앱을 업데이트해 주세요',
     newerFormatMessage:
-      '더 최신 버전에서 저장한 데이터예요. 데이터는 그대로 있고, 업데이트하면 바로 열려요.',
+      '새 버전에서 저장한 데이터예요. 데이터는 그대로 있고, 업데이트하면 바로 열려요.',
   },
 };

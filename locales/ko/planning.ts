@@ -5,7 +5,7 @@ export const planningMessages = {
     storageMessage: '가입은 필요 없어요. 앱을 지우면 글도 지워져요.',
     aiTitle: '쓰던 AI를 그대로 써요',
     aiMessage:
-      'AI에게 보낼 요청문(프롬프트)을 만들어 드려요. Gemini API 키도 쓸 수 있어요.',
+      'ChatGPT 같은 AI 채팅에 보낼 요청문(프롬프트)을 만들어 드려요. Gemini API 키도 쓸 수 있어요.',
     accuracyTitle: '올리기 전에 꼭 확인해요',
     accuracyMessage: 'AI가 쓴 글은 틀릴 수 있어요.',
     setUpBrand: '내 브랜드 등록하기',
@@ -85,9 +85,13 @@ export const planningMessages = {
     edit: '문구 수정',
     emptyTitle: '아직 문구가 없어요',
     emptyMessage:
-      '인사말이나 상담 안내를 한 번 저장해 두면 원하는 주기로 글에 넣어 드려요.',
+      '인사말이나 예약 안내를 한 번 저장해 두면 원하는 주기로 글에 넣어 드려요.',
     text: '문구',
-    textPlaceholder: '예: 상담은 프로필 링크에서 편하게 남겨 주세요.',
+    textPlaceholders: {
+      intro: '예: 안녕하세요, 골목 안 작은 카페예요.',
+      middle: '예: 매일 저녁 8시까지 열어요.',
+      ending: '예: 예약은 프로필 링크에서 받아요.',
+    },
     position: '넣을 위치',
     positions: {
       intro: '도입',
@@ -106,7 +110,7 @@ export const planningMessages = {
       third: '3번에 1번',
     },
     dueNext: '다음 글에 들어가요',
-    dueLater: '앞으로 {{count}}번째 글에 들어가요',
+    dueLater: '{{count}}번째 새 글에 들어가요',
     paused: '꺼져 있어요',
     enable: '이 문구 사용',
     saved: '문구를 저장했어요',
@@ -133,7 +137,8 @@ export const planningMessages = {
     titleLabel: '주제',
     titlePlaceholder: '예: 손님이 자주 묻는 질문 다섯 가지',
     titleHint: '비슷한 주제가 이미 있으면 저장하기 전에 알려 드려요.',
-    added: '주제 {{count}}개를 주제함에 담았어요',
+    added: '주제 {{count}}개를 담았어요',
+    writeNow: '바로 쓰기',
     renamed: '제목을 바꿨어요',
     markedUsed: '게시 완료로 표시했어요',
     movedToReady: '대기로 옮겼어요',
@@ -158,6 +163,8 @@ export const planningMessages = {
     countError: '1부터 {{max}} 사이의 숫자를 입력해 주세요.',
     theme: '키워드 (선택)',
     themePlaceholder: '예: 봄맞이, 초보자 팁, 선물',
+    dataNotice:
+      '브랜드 정보와 키워드, 최근 주제 제목을 내 API 키로 Google Gemini에 보내요.',
   },
   checklist: {
     found: '주제 {{count}}개를 찾았어요',

@@ -110,7 +110,7 @@ export const writingMessages = {
     blog: '블로그',
     cards: '카드',
     thread: '스레드',
-    accuracyWarning: 'AI가 쓴 글은 틀릴 수 있어요. 올리기 전에 확인해 주세요.',
+    accuracyWarning: 'AI 글은 틀릴 수 있으니 확인하고 올려 주세요.',
     editorLabels: {
       blog: '블로그 글',
       thread: '스레드 글',

@@ -87,7 +87,7 @@ export function BlockEditorScreen({
           field={text}
           lengthRange={TEXT_LIMITS.blockText}
           label={t('blocks.text')}
-          placeholder={t('blocks.textPlaceholder')}
+          placeholder={t(`blocks.textPlaceholders.${position.value}`)}
         />
         <ClaimNotice
           sources={[{text: text.value, onSelect: text.selectRange}]}

@@ -76,7 +76,11 @@ export function CalendarScreen({
           }
         />
         <SectionHeading
-          title={range === 'day' ? formatDate(selectedDay, 'full') : monthTitle}
+          title={
+            range === 'day'
+              ? formatDate(selectedDay, 'shortWithWeekday')
+              : monthTitle
+          }
           trailing={
             <ChoiceGroup
               isLabelHidden

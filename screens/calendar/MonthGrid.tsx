@@ -86,7 +86,7 @@ function MonthHeader({
           {formatDate(firstDay, 'month')}
         </AppText>
         {onShowToday && (
-          <TextLink label={t('common.today')} onPress={onShowToday} />
+          <TextLink isCompact label={t('common.today')} onPress={onShowToday} />
         )}
       </View>
       <AppIconButton

@@ -10,6 +10,7 @@ import {
 } from '../../components/answers/useGenerationMode';
 import {usePasteBox} from '../../components/answers/usePasteBox';
 import {AppBar} from '../../components/AppBar';
+import {AppText} from '../../components/AppText';
 import {FormScrollView} from '../../components/FormScrollView';
 import {useUnsavedChangesGuard} from '../../components/hooks/useUnsavedChangesGuard';
 import {ScreenLayout} from '../../components/ScreenLayout';
@@ -108,7 +109,11 @@ export function TopicRequestForm({
             onChangeText={setThemeHint}
           />
         </View>
-        {!mode.isInApp && (
+        {mode.isInApp ? (
+          <AppText variant="caption" isMuted>
+            {t('topicRequest.dataNotice')}
+          </AppText>
+        ) : (
           <>
             <PromptStep prompt={prompt} />
             <PasteStep stepNumber={2} pasteBox={pasteBox} />

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
-import {useAppState} from '../../lib/store/hooks';
+import {useActions, useAppState} from '../../lib/store/hooks';
 import {selectTopicCount} from '../../lib/store/selectors';
 import type {TabScreenProps} from '../../navigation/routeTypes';
 import {HomeSection} from './HomeSection';
@@ -11,6 +11,7 @@ import {HomeSection} from './HomeSection';
 export function SetupSuggestions(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  const {setReminderEnabled} = useActions();
   const isNewUser = useAppState(
     state =>
       state.unreadableParts.length === 0 &&
@@ -18,6 +19,13 @@ export function SetupSuggestions(): ReactElement | null {
   );
   const hasBlocks = useAppState(state => state.blocks.length > 0);
   const hasReminder = useAppState(state => state.settings.reminderEnabled);
+
+  function enableReminder(): void {
+    setReminderEnabled(true);
+    // Settings shows the time, or why the reminder stayed off.
+    navigation.navigate('Settings');
+  }
+
   if (!isNewUser || (hasBlocks && hasReminder)) {
     return null;
   }
@@ -36,7 +44,7 @@ export function SetupSuggestions(): ReactElement | null {
           icon="bell-outline"
           title={t('home.suggestReminderTitle')}
           subtitle={t('home.suggestReminderCaption')}
-          onPress={() => navigation.navigate('Settings')}
+          onPress={enableReminder}
         />
       )}
     </HomeSection>

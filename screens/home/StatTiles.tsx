@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
+import {useContentWidth} from '../../components/hooks/useContentWidth';
 import {useAppState} from '../../lib/store/hooks';
 import {selectTopicCount} from '../../lib/store/selectors';
 import type {TabScreenProps} from '../../navigation/routeTypes';
@@ -14,6 +15,7 @@ export function StatTiles(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  const contentWidth = useContentWidth();
   const readyCount = useAppState(state => selectTopicCount(state, 'ready'));
   const usedCount = useAppState(state => selectTopicCount(state, 'used'));
   const {reminderEnabled, reminderTime} = useAppState(state => state.settings);
@@ -35,6 +37,10 @@ export function StatTiles(): ReactElement {
       onPress: () => navigation.navigate('Settings'),
     },
   ];
+  // A minimum keeps the tiles equal, yet lets large text widen and wrap them.
+  const minWidth = Math.floor(
+    (contentWidth - SPACING.sm * (tiles.length - 1)) / tiles.length,
+  );
 
   return (
     <View style={styles.row}>
@@ -45,7 +51,7 @@ export function StatTiles(): ReactElement {
           role="button"
           aria-label={`${label}, ${value}`}
           onPress={onPress}
-          style={styles.tile}>
+          style={[styles.tile, {minWidth}]}>
           <View>
             <AppText variant="headline">{value}</AppText>
             <AppText variant="caption" isMuted>
@@ -62,8 +68,9 @@ const useStyles = createStylesHook(palette => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
     padding: SPACING.md,
+    // Leaves room for the widest time on a 320-point screen.
+    paddingRight: SPACING.xs,
     borderRadius: RADII.panel,
     borderWidth: 1,
     borderColor: palette.border,

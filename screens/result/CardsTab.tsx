@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ClaimNotice} from '../../components/claims/ClaimNotice';
@@ -20,6 +20,7 @@ export function CardsTab({topicId}: {topicId: string}): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const {showToast} = useActions();
   const contents = useCardContents(topicId);
+  const [scrollViewKey, setScrollViewKey] = useState(0);
   const slotSize = Math.floor((useContentWidth() - SPACING.sm) / 2);
 
   const claimSources: ClaimSource[] = contents.flatMap(content =>
@@ -35,6 +36,12 @@ export function CardsTab({topicId}: {topicId: string}): ReactElement {
     })),
   );
 
+  function openPasteAnswer(): void {
+    // Remounting scrolls to the top, where the answer's notice and Undo appear.
+    setScrollViewKey(scrollViewKey + 1);
+    navigation.navigate('PasteAnswer', {topicId});
+  }
+
   function makeImages(): void {
     if (contents.every(isCardEmpty)) {
       showToast(t('cards.allEmpty'));
@@ -49,7 +56,7 @@ export function CardsTab({topicId}: {topicId: string}): ReactElement {
         {
           label: t('result.pasteWholeAnswer'),
           variant: 'tonal',
-          onPress: () => navigation.navigate('PasteAnswer', {topicId}),
+          onPress: openPasteAnswer,
         },
         {
           label: t('cards.makeImages'),
@@ -57,7 +64,7 @@ export function CardsTab({topicId}: {topicId: string}): ReactElement {
           onPress: makeImages,
         },
       ]}>
-      <FormScrollView gap={SPACING.sm}>
+      <FormScrollView key={scrollViewKey} gap={SPACING.sm}>
         <AnswerNotices topicId={topicId} />
         <ClaimNotice sources={claimSources} />
         <View style={styles.grid}>

@@ -9,7 +9,7 @@ import {countCharacters, TEXT_LIMITS} from '../../lib/domain/textLimits';
 import {countThreadCharacters} from '../../lib/domain/threadLength';
 import {useAppState} from '../../lib/store/hooks';
 import {usePalette} from '../../styles/theme';
-import {SPACING} from '../../styles/tokens';
+import {COMPACT_FONT_SCALE_LIMIT, SPACING} from '../../styles/tokens';
 import {usePostText, type PostLocation} from './usePostText';
 
 export function PostStatusBar({topicId, section}: PostLocation): ReactElement {
@@ -42,7 +42,10 @@ function BlogCounter({topicId}: {topicId: string}): ReactElement {
     state => state.contentSets[topicId]?.blockIdsApplied.length ?? 0,
   );
   return (
-    <AppText variant="caption" isMuted>
+    <AppText
+      variant="caption"
+      isMuted
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
       <BlogCharacterCount topicId={topicId} />
       {blockCount > 0 && ` · ${t('blocks.count', {count: blockCount})}`}
     </AppText>
@@ -70,7 +73,8 @@ function ThreadCounter({topicId}: {topicId: string}): ReactElement {
   return (
     <AppText
       variant={isOverLimit ? 'captionStrong' : 'caption'}
-      color={isOverLimit ? palette.error : palette.mutedText}>
+      color={isOverLimit ? palette.error : palette.mutedText}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
       {`${characterCount} / ${limit}`}
       {isOverLimit && ` · ${t('result.threadTooLong')}`}
     </AppText>

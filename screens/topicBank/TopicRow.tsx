@@ -12,7 +12,7 @@ import {PanelListItem} from '../../components/Panel';
 import {useActions, useAppState} from '../../lib/store/hooks';
 import {useOpenTopic} from '../../navigation/useOpenTopic';
 import {createStylesHook, usePalette} from '../../styles/theme';
-import {SPACING} from '../../styles/tokens';
+import {COMPACT_FONT_SCALE_LIMIT, SPACING} from '../../styles/tokens';
 import type {Topic} from '../../types/model';
 
 interface TopicRowProps {
@@ -52,7 +52,10 @@ export const TopicRow = memo(function TopicRowView({
       focusable={false}
       onPress={() => deleteTopic(topic.id)}
       style={styles.deleteAction}>
-      <AppText variant="bodyStrong" color={palette.onPrimary}>
+      <AppText
+        variant="bodyStrong"
+        color={palette.onPrimary}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {t('common.delete')}
       </AppText>
     </TouchableRipple>

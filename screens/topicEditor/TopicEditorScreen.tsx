@@ -1,3 +1,5 @@
+import {StackActions} from '@react-navigation/native';
+import findLast from 'lodash/findLast';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
@@ -9,8 +11,10 @@ import {ScreenLayout} from '../../components/ScreenLayout';
 import {topicFormSchema} from '../../lib/domain/formSchemas';
 import {TEXT_LIMITS} from '../../lib/domain/textLimits';
 import {findOverlaps} from '../../lib/domain/topicOverlap';
-import {useActions, useAppState} from '../../lib/store/hooks';
+import {cleanTitle} from '../../lib/domain/topics';
+import {useActions, useAppState, useAppStore} from '../../lib/store/hooks';
 import type {RootScreenProps} from '../../navigation/routeTypes';
+import {useRootNavigation} from '../../navigation/useRootNavigation';
 import type {Topic} from '../../types/model';
 import {OverlapDialog} from './OverlapDialog';
 
@@ -20,6 +24,8 @@ export function TopicEditorScreen({
   route,
 }: RootScreenProps<'TopicEditor'>): ReactElement {
   const {t} = useTranslation();
+  const rootNavigation = useRootNavigation();
+  const {store} = useAppStore();
   const {addTopic, renameTopic, showToast} = useActions();
   const topics = useAppState(state => state.topics);
   const topic = topics.find(
@@ -36,15 +42,33 @@ export function TopicEditorScreen({
   );
   const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(isDirty);
 
+  // A new topic joins the end of the bank, usually out of view.
+  function showAddedToast(title: string): void {
+    const addedTopic = findLast(store.getState().topics, {
+      title: cleanTitle(title),
+    });
+    showToast(
+      t('topics.added', {count: 1}),
+      addedTopic && {
+        label: t('topics.writeNow'),
+        onPress: () =>
+          rootNavigation.dispatch(
+            StackActions.push('Create', {topicId: addedTopic.id}),
+          ),
+      },
+    );
+  }
+
   function saveTitle(title: string): void {
     setOverlap(null);
     saveAndLeave(() => {
       if (topic) {
         renameTopic(topic.id, title);
+        showToast(t('topics.renamed'));
       } else {
         addTopic(title);
+        showAddedToast(title);
       }
-      showToast(topic ? t('topics.renamed') : t('topics.added', {count: 1}));
       return true;
     });
   }

@@ -150,7 +150,7 @@ test('a day of the week strip opens that day in Calendar', async () => {
 
   await pressButton(/^Friday, March 12/);
 
-  expect(getHeading('Friday, March 12')).toBeOnTheScreen();
+  expect(getHeading('Fri, Mar 12')).toBeOnTheScreen();
   expect(getButton('Gift ideas, Mar 12')).toBeOnTheScreen();
 });
 
@@ -176,14 +176,12 @@ test('recomputes today on return to the foreground', async () => {
 });
 
 describe('setup suggestions', () => {
-  test('lead a new user to the reminder', async () => {
+  test('turn the reminder on with one tap', async () => {
     await renderApp();
 
     await pressButton(/^Get a daily reminder/);
 
-    expect(
-      screen.getByRole('switch', {name: 'Daily reminder'}),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('switch', {name: 'Daily reminder'})).toBeChecked();
   });
 
   test('end with the first used topic', async () => {

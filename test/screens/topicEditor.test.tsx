@@ -45,6 +45,15 @@ test.each([
   expect(await readStoredTitles(services)).toEqual([]);
 });
 
+test('Write now opens Create for the added topic', async () => {
+  await openAddTopic(createReadyTopics('Cold brew'));
+  await saveTopicTitle('Latte  art');
+
+  await pressButton('Write now');
+
+  expect(getHeading('Latte art')).toBeOnTheScreen();
+});
+
 test('a double tap on Save stores one topic', async () => {
   const services = await openAddTopic();
   await enterText('Topic title', 'Latte art');
