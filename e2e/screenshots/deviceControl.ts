@@ -55,6 +55,19 @@ export async function breakService<Name extends keyof Services>(
   return () => restoreMethod.evaluate(restore => restore());
 }
 
+/** Makes reads of more than maxKeyCount keys hang. */
+export function stallLargeReads(
+  app: AppDriver,
+  maxKeyCount: number,
+): Promise<void> {
+  return app.page.evaluate(keyCountLimit => {
+    const {storage} = window.previewApi.services;
+    const getMany = storage.getMany.bind(storage);
+    storage.getMany = keys =>
+      keys.length > keyCountLimit ? new Promise(() => {}) : getMany(keys);
+  }, maxKeyCount);
+}
+
 /** Overwrites the first stored value whose key contains keyPart. */
 export function overwriteStoredValue(
   app: AppDriver,

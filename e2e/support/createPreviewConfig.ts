@@ -28,7 +28,7 @@ function findChromiumPath(): string {
 
 /**
  * Returns a configuration that builds the preview into output/<name> and serves
- * it on port. Suites with distinct values can run at the same time.
+ * it on port. Vite allows one preview server per project, so suites run in turn.
  */
 export function createPreviewConfig(
   name: string,

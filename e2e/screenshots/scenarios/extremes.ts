@@ -1,14 +1,16 @@
+import {expect} from '@playwright/test';
 import times from 'lodash/times';
 import {SAMPLE_SHOPS} from '../../../dev/samples/sampleShops';
 import {
   MAX_GENERATED_TOPIC_COUNT,
   TEXT_LIMITS,
 } from '../../../lib/domain/textLimits';
-import {getTitleFields} from '../../../lib/domain/topics';
+import {createTopic, getTitleFields} from '../../../lib/domain/topics';
+import {MAX_BATCH_KEY_COUNT} from '../../../lib/storage/batches';
 import type {Dataset} from '../../../lib/storage/dataset';
 import type {Language} from '../../../types/model';
 import {createTodayPosts} from '../../support/flows';
-import {setDeviceState} from '../deviceControl';
+import {restartApp, setDeviceState, stallLargeReads} from '../deviceControl';
 import type {ScenarioContext, Scenarios} from '../scenario';
 
 function createLongText(language: Language, length: number): string {
@@ -137,8 +139,35 @@ async function captureAdSlot({
   await screenshots.captureState('ad-bank', t('topics.generate'));
 }
 
+async function captureLargeBank({
+  app,
+  t,
+  screenshots,
+}: ScenarioContext): Promise<void> {
+  const dataset = await app.openSampleShop();
+  const {title} = SAMPLE_SHOPS[app.language].todayPost;
+  const topics = times(2 * MAX_BATCH_KEY_COUNT, index =>
+    createTopic(`${title} ${index + 1}`, 'generated'),
+  );
+  await app.loadDataset({...dataset, topics: [...dataset.topics, ...topics]});
+  await app.tapTab(t('tabs.TopicBank'));
+  await screenshots.captureState('large-bank', t('topics.generate'));
+
+  // Without a stored launch index, Home would wait for the whole bank too.
+  await expect.poll(() => app.readStoredText()).toContain('omittedCounts');
+  await stallLargeReads(app, MAX_BATCH_KEY_COUNT / 2);
+  await restartApp(app);
+  await screenshots.captureState('large-home', t('home.createContent'));
+  await app.tapTab(t('tabs.TopicBank'));
+  await screenshots.captureState(
+    'bank-loading',
+    app.root.getByLabel(t('common.loading'), {exact: true}),
+  );
+}
+
 export const EXTREME_SCENARIOS: Scenarios = {
   'long planning text': captureLongPlanningText,
   'long posts': captureLongPosts,
+  'large bank': captureLargeBank,
   'ad slot': captureAdSlot,
 };

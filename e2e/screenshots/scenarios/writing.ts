@@ -31,8 +31,9 @@ async function captureCreate({
   await app.tap(t('create.writeMyself'));
   await screenshots.captureState('blog-empty', t('result.accuracyWarning'));
   await app.tapTab(t('result.cards'));
+  await screenshots.capturePages('cards-empty', t('cards.makeImages'));
   await app.tap(t('cards.makeImages'));
-  await screenshots.captureState('cards-empty', t('cards.allEmpty'));
+  await screenshots.captureState('cards-empty-toast', t('cards.allEmpty'));
   await skipDelays(app);
   await app.tap(t('common.back'));
   await app.tap(t('home.createContent'));
