@@ -45,6 +45,21 @@ describe('mergeAnswer', () => {
     });
   });
 
+  test('keeps the title of a card whose answer has only a body', () => {
+    const mergedSet = mergeAnswer(
+      draft,
+      parseAnswer('[CARD1]\nBody: New body'),
+      [],
+      'all',
+    );
+
+    expect(mergedSet.cards[0]).toEqual({
+      index: 1,
+      title: 'Draft title 1',
+      body: 'New body',
+    });
+  });
+
   test('fills an empty thread but not a written blog with scope cardsOnly', () => {
     const mergedSet = mergeAnswer(
       {...draft, threadText: ''},

@@ -1,5 +1,6 @@
 import {launchWithData, restartStore} from '../../test/support/launchStore';
 import {
+  createAnswerText,
   createBlock,
   createContentSet,
   createReadyTopic,
@@ -81,6 +82,16 @@ test('requests no answer for a content set that has not been loaded', async () =
   await actions.generateContent(topic.id, 'Prompt');
 
   expect(services.aiClient.prompts).toEqual([]);
+});
+
+test('records a generated answer as in-app', async () => {
+  const {actions, services, getState} = await launchWithData(DATA);
+  await actions.saveApiKey('test-key');
+  services.aiClient.respondWith(createAnswerText());
+
+  await actions.generateContent(newTopic.id, 'Prompt');
+
+  expect(getState().contentSets[newTopic.id]?.mode).toBe('inapp');
 });
 
 test('stores the content set again when a deletion is undone', async () => {

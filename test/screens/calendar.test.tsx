@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import times from 'lodash/times';
 import {renderTab} from '../support/planningActions';
 import {getControlNames, getHeading} from '../support/queries';
 import {
@@ -61,6 +62,18 @@ test('the Day switch starts on today', async () => {
   await pressControl('radio', 'Day');
 
   expect(getRowNames()).toEqual(['Latte art, Mar 10, Today']);
+});
+
+test('lists 50 topics at a time', async () => {
+  const topics = times(51, index =>
+    createUsedTopic(`Topic ${index}`, getMarchDate(1)),
+  );
+  await renderTab('Calendar', {data: {topics}});
+  const firstPageRowCount = getRowNames().length;
+
+  await pressButton('Show more');
+
+  expect([firstPageRowCount, getRowNames().length]).toEqual([50, 51]);
 });
 
 test('lists another month', async () => {

@@ -13,7 +13,7 @@ import {
   getHeading,
   queryButton,
 } from '../support/queries';
-import {createReadyTopics, PROFILE} from '../support/records';
+import {createReadyTopics, createUsedTopic, PROFILE} from '../support/records';
 import {advanceTime, restartApp} from '../support/renderApp';
 import {readStoredData, readStoredTitles} from '../support/storedData';
 import {pressAndroidBack, setUpScreenTests} from '../support/systemEvents';
@@ -127,6 +127,18 @@ describe('checklist', () => {
       'Latte art',
       'Bean origins map, In your bank: Bean origins, Overlaps',
       'Latte art tips, Line 1: Latte art, Overlaps',
+    ]);
+  });
+
+  test('compares a line with the used topics too', async () => {
+    const topics = [createUsedTopic('Bean origins', '2027-03-01')];
+    await renderTab('Topic bank', {data: {topics}});
+    await pressButton('Generate topics');
+
+    await pasteTopicList(['Bean origins map']);
+
+    expect(getControlNames('checkbox')).toEqual([
+      expect.stringMatching(/Overlaps$/),
     ]);
   });
 
