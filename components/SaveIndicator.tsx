@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppState} from '../lib/store/hooks';
 import {usePalette} from '../styles/theme';
-import {SPACING} from '../styles/tokens';
+import {COMPACT_FONT_SCALE_LIMIT, SPACING} from '../styles/tokens';
 import {AppIcon} from './AppIcon';
 import {AppText} from './AppText';
 
@@ -29,7 +29,10 @@ export function SaveIndicator(): ReactElement | null {
   return (
     <View style={styles.indicator}>
       <AppIcon name={STATUS_ICONS[saveStatus]} size={15} color={color} />
-      <AppText variant="caption" color={color}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        color={color}>
         {t(`storage.saveStatus.${saveStatus}`)}
       </AppText>
     </View>

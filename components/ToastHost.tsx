@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useActions, useAppState} from '../lib/store/hooks';
+import {createStylesHook} from '../styles/theme';
 import {RADII, SPACING} from '../styles/tokens';
 import {useAnnouncement} from './hooks/useAnnouncement';
 
@@ -11,6 +11,7 @@ const DURATION_WITH_ACTION_MS = 8000;
 
 /** Shows the store's toast while its screen is focused. */
 export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
   const isFocused = useIsFocused();
   const toast = useAppState(state => (isFocused ? state.toast : null));
   const {dismissToast, pressToastAction} = useActions();
@@ -34,6 +35,11 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  snackbar: {marginHorizontal: SPACING.screen, borderRadius: RADII.control},
-});
+const useStyles = createStylesHook(palette => ({
+  snackbar: {
+    marginHorizontal: SPACING.screen,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: palette.inactiveControl,
+  },
+}));

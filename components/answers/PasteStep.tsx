@@ -42,7 +42,7 @@ export function PasteStep({
         value={text}
         onChangeText={pasteBox.setText}
       />
-      {hasText ? (
+      {hasText && !error ? (
         <AppButton
           variant="text"
           icon="eraser"

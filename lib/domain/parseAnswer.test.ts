@@ -39,6 +39,22 @@ describe('parseAnswer', () => {
     expect(parseAnswer(answer).threadText).toBe('블로그 (https://example.com)');
   });
 
+  test('splits an answer that has headings without brackets', () => {
+    const answer = '## 블로그\n글\n\n1장: 제목\n본문\n\n**스레드:**\n짧은 글';
+
+    expect(parseAnswer(answer)).toEqual({
+      blogText: '글',
+      threadText: '짧은 글',
+      cards: [{title: '제목', body: '본문'}, null, null, null, null, null],
+    });
+  });
+
+  test('keeps a line that names a section when the answer has brackets', () => {
+    expect(parseAnswer('[BLOG]\nYou need:\nThread\nA needle').blogText).toBe(
+      'You need:\nThread\nA needle',
+    );
+  });
+
   test('combines bare card markers with bracket blog and thread markers', () => {
     const answer = '[BLOG]\nPost\n**Card 1:** Title\nBody\n[THREAD]\nShort';
 

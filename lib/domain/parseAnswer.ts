@@ -3,6 +3,7 @@ import times from 'lodash/times';
 import {CARD_COUNT, type CardText} from '../../types/model';
 import {
   matchBareCardMarker,
+  matchBareHeading,
   matchBracketMarker,
   splitTrailingMarker,
   type Marker,
@@ -92,12 +93,17 @@ function findMarkers(answerText: string): AnswerLine[] {
       marker?.kind === 'section' && typeof marker.sectionId === 'number',
   );
   // A blog line such as "1장 사면 한 장 더" would otherwise end the blog.
-  return hasBracketCardMarker
-    ? lines
-    : lines.map(({text, marker}) => ({
-        text,
-        marker: marker ?? matchBareCardMarker(text),
-      }));
+  if (hasBracketCardMarker) {
+    return lines;
+  }
+  const hasBracketMarker = lines.some(({marker}) => marker?.kind === 'section');
+  return lines.map(({text, marker}) => ({
+    text,
+    marker:
+      marker ??
+      matchBareCardMarker(text) ??
+      (hasBracketMarker ? null : matchBareHeading(text)),
+  }));
 }
 
 /** Of a repeated section, the last one with content wins. */

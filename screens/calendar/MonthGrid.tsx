@@ -80,7 +80,7 @@ function MonthHeader({
       <View style={styles.title}>
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="button"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {formatDate(firstDay, 'month')}

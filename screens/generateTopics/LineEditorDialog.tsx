@@ -21,10 +21,15 @@ export function LineEditorDialog(props: LineEditorDialogProps): ReactElement {
   return (
     <>
       <Portal>
-        <LineEditorForm
-          {...props}
-          onConfirmDiscard={() => setIsConfirmingDiscard(true)}
-        />
+        <View
+          aria-hidden={isConfirmingDiscard}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}>
+          <LineEditorForm
+            {...props}
+            onConfirmDiscard={() => setIsConfirmingDiscard(true)}
+          />
+        </View>
       </Portal>
       {isConfirmingDiscard && (
         <DiscardDialog

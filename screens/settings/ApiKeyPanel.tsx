@@ -7,6 +7,7 @@ import {Badge} from '../../components/Badge';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {useAnnouncement} from '../../components/hooks/useAnnouncement';
 import {useSystemLinks} from '../../components/hooks/useSystemLinks';
+import {LiveRegion} from '../../components/LiveRegion';
 import {Notice} from '../../components/Notice';
 import {Panel} from '../../components/Panel';
 import {SectionHeading} from '../../components/SectionHeading';
@@ -41,14 +42,14 @@ export function ApiKeyPanel({form}: {form: ApiKeyForm}): ReactElement {
       <SectionHeading
         title={t('settings.apiKey.title')}
         trailing={
-          <View aria-live="polite">
+          <LiveRegion>
             {hasApiKey && (
               <Badge
                 label={statusLabel}
                 tone={doesKeyWork ? 'success' : 'info'}
               />
             )}
-          </View>
+          </LiveRegion>
         }
       />
       <TextField

@@ -71,7 +71,8 @@ export const TopicList = memo(function TopicListView({
       ListFooterComponent={
         hasMore ? (
           <ActivityIndicator
-            aria-label={t('topics.loadingMore')}
+            accessible
+            accessibilityLabel={t('topics.loadingMore')}
             color={palette.primary}
             style={styles.indicator}
           />

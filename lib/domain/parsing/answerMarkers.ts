@@ -19,6 +19,8 @@ const TRAILING_BRACKETS = /[[【［<]([^[\]【】［］<>]{1,20})[\]】］>]$/;
 const SEPARATOR = /^\s*(?:[:：|)]|[-–—]+(?![-–—\d])|\.(?![.\d]))?\s*/;
 const UNPAIRED_MARKDOWN = /^[\s*_#`=]*$/;
 
+const MAX_HEADING_LENGTH = 20;
+
 // These names are matched after normalizeName.
 const BLOG_NAME = /^(?:blog(?:post)?|블로그(?:글|본문|포스트|포스팅)?)$/;
 const THREAD_NAME = /^(?:threads?(?:post)?|[스쓰]레드(?:글|포스트|게시글)?)$/;
@@ -56,6 +58,14 @@ export function matchBareCardMarker(line: string): Marker | null {
       firstLine: getFirstLine(text.slice(match[0].length), prefix),
     }
   );
+}
+
+/** Matches a line that is only the name of a section, such as `블로그` or `Thread:`. */
+export function matchBareHeading(line: string): Marker | null {
+  const {text} = splitPrefix(line);
+  const sectionId =
+    text.length <= MAX_HEADING_LENGTH && getSectionId(normalizeName(text));
+  return sectionId ? {kind: 'section', sectionId, firstLine: ''} : null;
 }
 
 /** Splits a closing tag or `[END]` from the end of a line of text. */

@@ -18,7 +18,7 @@ const COMMON_RULES = joinPromptLines([
 function formatProfile(profile: BrandProfile): string {
   return joinPromptLines([
     '가게 정보',
-    profile.name !== '' && `- 상호: ${profile.name}`,
+    profile.name !== '' && `- 가게 이름: ${profile.name}`,
     `- 업종: ${profile.industry}`,
     `- 소개: ${profile.intro}`,
     profile.audience !== '' && `- 주요 고객: ${profile.audience}`,
@@ -59,7 +59,7 @@ export const koreanPrompts: PromptTemplates = {
   formatTopicRequest: (profile, {topicCount, themeHint, recentTitles}) =>
     joinPromptLines([
       `아래 가게의 블로그 주제를 추천해 주세요. 주제 개수: ${topicCount}`,
-      themeHint !== '' && `테마: ${themeHint}`,
+      themeHint !== '' && `키워드: ${themeHint}`,
       '',
       formatProfile(profile),
       '',
