@@ -12,13 +12,11 @@ interface FormTextFieldProps
   field: FormField<string>;
   /** The range that the form's schema enforces, for the counter and the error text. */
   lengthRange: LengthRange;
-  hasCounter?: boolean;
 }
 
 export function FormTextField({
   field,
   lengthRange,
-  hasCounter = true,
   ...fieldProps
 }: FormTextFieldProps): ReactElement {
   const {t} = useTranslation();
@@ -36,7 +34,7 @@ export function FormTextField({
     <TextField
       value={field.value}
       onChangeText={field.onChange}
-      characterLimit={hasCounter ? lengthRange.max : undefined}
+      characterLimit={lengthRange.max}
       error={field.isInvalid ? getErrorMessage() : undefined}
       selectionRequest={field.selectionRequest}
       {...fieldProps}

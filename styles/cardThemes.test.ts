@@ -1,4 +1,4 @@
-import {getContrastRatio} from '../test/getContrastRatio';
+import {getContrastRatio} from '../test/support/getContrastRatio';
 import {CARD_THEMES} from './cardThemes';
 
 const colorPairs = Object.values(CARD_THEMES)

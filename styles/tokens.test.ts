@@ -1,4 +1,4 @@
-import {getContrastRatio} from '../test/getContrastRatio';
+import {getContrastRatio} from '../test/support/getContrastRatio';
 import {
   DARK_PALETTE,
   DONE_HERO_COLORS,

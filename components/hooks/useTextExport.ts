@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useActions, useServices} from '../../lib/store/hooks';
-import {useExclusiveTask} from './useExclusiveTask';
+import {useShareRunner} from './useShareRunner';
 
 interface TextExport {
   copyText(text: string, successMessage: string): Promise<void>;
@@ -24,18 +24,4 @@ export function useTextExport(): TextExport {
     },
     shareText: text => runShare(() => sharing.shareText(text)),
   };
-}
-
-/** Returns a function that opens one share sheet at a time and reports a failure. */
-export function useShareRunner(): (
-  share: () => Promise<void>,
-) => Promise<void> {
-  const {t} = useTranslation();
-  const {showToast, flushWrites} = useActions();
-  const {runTask} = useExclusiveTask();
-  return share =>
-    runTask(() => {
-      flushWrites();
-      return share().catch(() => showToast(t('export.shareFailed')));
-    });
 }

@@ -1,5 +1,4 @@
-import path from 'node:path';
-import {PROJECT_DIRECTORY} from '../support/createPreviewConfig';
+import {resolvePath} from '../../scripts/support/projectFiles';
 import {test} from './fixtures';
 import {EXTREME_SCENARIOS} from './scenarios/extremes';
 import {FAILURE_SCENARIOS} from './scenarios/failures';
@@ -24,7 +23,7 @@ SCENARIOS.forEach(([name, runScenario], index) => {
   test(name, async ({app, t, fontScale}, {project}) => {
     const screenshots = new ScreenshotWriter(
       app,
-      path.join(PROJECT_DIRECTORY, 'output/screenshots', project.name),
+      resolvePath('output/screenshots', project.name),
       String(index + 1).padStart(2, '0'),
       fontScale,
     );

@@ -1,8 +1,7 @@
 import path from 'node:path';
 import type {PlaywrightTestConfig} from '@playwright/test';
 import which from 'which';
-
-export const PROJECT_DIRECTORY: string = path.resolve(__dirname, '../..');
+import {resolvePath, ROOT_DIRECTORY} from '../../scripts/support/projectFiles';
 
 const CHROMIUM_COMMANDS: string[] = [
   'chromium',
@@ -34,7 +33,7 @@ export function createPreviewConfig(
   name: string,
   port: number,
 ): PlaywrightTestConfig {
-  const outputDirectory = path.join(PROJECT_DIRECTORY, 'output', name);
+  const outputDirectory = resolvePath('output', name);
   const viteOptions = `--config dev/vite.config.mts --logLevel warn --outDir "${outputDirectory}/site"`;
   return {
     outputDir: path.join(outputDirectory, 'results'),
@@ -66,7 +65,7 @@ export function createPreviewConfig(
     },
     webServer: {
       command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${port} --strictPort`,
-      cwd: PROJECT_DIRECTORY,
+      cwd: ROOT_DIRECTORY,
       port,
       timeout: 120_000,
     },

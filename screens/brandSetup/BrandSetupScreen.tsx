@@ -80,14 +80,12 @@ function BrandForm({
         <FormTextField
           field={getField('name')}
           lengthRange={TEXT_LIMITS.businessName}
-          hasCounter={false}
           label={t('brand.name')}
           placeholder={t('brand.namePlaceholder')}
         />
         <FormTextField
           field={getField('industry')}
           lengthRange={TEXT_LIMITS.industry}
-          hasCounter={false}
           label={t('brand.industry')}
           placeholder={t('brand.industryPlaceholder')}
         />
@@ -102,7 +100,6 @@ function BrandForm({
         <FormTextField
           field={getField('audience')}
           lengthRange={TEXT_LIMITS.audience}
-          hasCounter={false}
           label={t('brand.audience')}
           placeholder={t('brand.audiencePlaceholder')}
         />

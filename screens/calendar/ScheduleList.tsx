@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../components/AppButton';
 import type {BadgeProps} from '../../components/Badge';
 import {useDateFormat} from '../../components/hooks/useDateFormat';
+import {usePagination} from '../../components/hooks/usePagination';
 import {ListRow} from '../../components/ListRow';
 import {RowPanel} from '../../components/Panel';
 import type {ScheduleEntry} from '../../lib/domain/schedule';
 import {useAppState} from '../../lib/store/hooks';
 import type {RootNavigation} from '../../navigation/routeTypes';
 import {useOpenTopic} from '../../navigation/useOpenTopic';
-
-const PAGE_SIZE = 50;
 
 interface ScheduleListProps {
   schedule: ScheduleEntry[];
@@ -28,7 +27,7 @@ export function ScheduleList({
   const formatDate = useDateFormat();
   const openTopic = useOpenTopic();
   const today = useAppState(state => state.today);
-  const [loadedCount, setLoadedCount] = useState(PAGE_SIZE);
+  const {loadedItems, hasMore, loadNextPage} = usePagination(schedule);
 
   function getBadges({day, topic}: ScheduleEntry): BadgeProps[] {
     if (topic.status === 'used') {
@@ -60,7 +59,7 @@ export function ScheduleList({
   return (
     <>
       <RowPanel>
-        {schedule.slice(0, loadedCount).map(entry => (
+        {loadedItems.map(entry => (
           <ListRow
             key={entry.topic.id}
             title={entry.topic.title}
@@ -70,11 +69,11 @@ export function ScheduleList({
           />
         ))}
       </RowPanel>
-      {loadedCount < schedule.length && (
+      {hasMore && (
         <AppButton
           variant="text"
           label={t('calendar.showMore')}
-          onPress={() => setLoadedCount(loadedCount + PAGE_SIZE)}
+          onPress={loadNextPage}
         />
       )}
     </>

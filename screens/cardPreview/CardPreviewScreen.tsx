@@ -6,7 +6,7 @@ import {CardThumbnail} from '../../components/CardThumbnail';
 import {FormScrollView} from '../../components/FormScrollView';
 import {useCardContents} from '../../components/hooks/useCardContents';
 import {useContentWidth} from '../../components/hooks/useContentWidth';
-import {useShareRunner} from '../../components/hooks/useTextExport';
+import {useShareRunner} from '../../components/hooks/useShareRunner';
 import {Notice} from '../../components/Notice';
 import {Panel} from '../../components/Panel';
 import {ProgressStatus} from '../../components/ProgressStatus';

@@ -4,10 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {DialogModal} from '../../components/AppDialog';
 import {DiscardDialog} from '../../components/DiscardDialog';
-import {FormTextField} from '../../components/FormTextField';
 import {useValidatedForm} from '../../components/hooks/useValidatedForm';
+import {TopicTitleField} from '../../components/TopicTitleField';
 import {topicFormSchema} from '../../lib/domain/formSchemas';
-import {TEXT_LIMITS} from '../../lib/domain/textLimits';
 import {SPACING} from '../../styles/tokens';
 
 interface LineEditorDialogProps {
@@ -66,16 +65,7 @@ function LineEditorForm({
         {label: t('common.save'), onPress: submitForm},
       ]}>
       <View style={styles.field}>
-        <FormTextField
-          autoFocus
-          multiline
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
-          field={getField('title')}
-          lengthRange={TEXT_LIMITS.topicTitle}
-          label={t('topics.titleLabel')}
-          onSubmitEditing={submitForm}
-        />
+        <TopicTitleField field={getField('title')} onSubmit={submitForm} />
       </View>
     </DialogModal>
   );

@@ -21,10 +21,10 @@ export function TopicSupplyNotice(): ReactElement | null {
   const {readyTopics, usedTopics} = useAppState(selectTopicGroups);
   const readyCount = readyTopics.length;
   // With an empty bank and today still open, the hero panel already says so.
-  const isHeroEmpty =
+  const isEmptyBankShown =
     readyCount === 0 && getFirstOpenDay(usedTopics, today) === today;
 
-  if (!hasChecklist && (readyCount > LOW_TOPIC_COUNT || isHeroEmpty)) {
+  if (!hasChecklist && (readyCount > LOW_TOPIC_COUNT || isEmptyBankShown)) {
     return null;
   }
   const lowSupplyTitle =

@@ -1,22 +1,14 @@
-import {
-  memo,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import {memo, useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
+import {usePagination} from '../../components/hooks/usePagination';
 import {useAppState} from '../../lib/store/hooks';
 import {getTodayTopic, selectTopicGroups} from '../../lib/store/selectors';
 import {usePalette} from '../../styles/theme';
 import {SPACING} from '../../styles/tokens';
 import type {Topic} from '../../types/model';
 import {TopicRow} from './TopicRow';
-
-const PAGE_SIZE = 50;
 
 interface TopicListProps {
   status: Topic['status'];
@@ -39,20 +31,20 @@ export const TopicList = memo(function TopicListView({
     () => getTodayTopic(topicGroups, today),
     [topicGroups, today],
   );
-  const [loadedCount, setLoadedCount] = useState(PAGE_SIZE);
-  const hasMore = loadedCount < topics.length;
+  const {loadedItems, hasMore, loadNextPage, resetPages} =
+    usePagination(topics);
   const listRef = useRef<FlatList<Topic>>(null);
 
   useEffect(() => {
-    setLoadedCount(PAGE_SIZE);
+    resetPages();
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
+  }, [query, resetPages]);
 
   return (
     <FlatList
       ref={listRef}
       testID={`${status}-topic-list`}
-      data={topics.slice(0, loadedCount)}
+      data={loadedItems}
       keyExtractor={topic => topic.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -67,7 +59,7 @@ export const TopicList = memo(function TopicListView({
           onOpenMenu={onOpenMenu}
         />
       )}
-      onEndReached={() => hasMore && setLoadedCount(loadedCount + PAGE_SIZE)}
+      onEndReached={loadNextPage}
       ListFooterComponent={
         hasMore ? (
           <ActivityIndicator

@@ -4,12 +4,11 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
 import {FormScrollView} from '../../components/FormScrollView';
-import {FormTextField} from '../../components/FormTextField';
 import {useUnsavedChangesGuard} from '../../components/hooks/useUnsavedChangesGuard';
 import {useValidatedForm} from '../../components/hooks/useValidatedForm';
 import {ScreenLayout} from '../../components/ScreenLayout';
+import {TopicTitleField} from '../../components/TopicTitleField';
 import {topicFormSchema} from '../../lib/domain/formSchemas';
-import {TEXT_LIMITS} from '../../lib/domain/textLimits';
 import {findOverlaps} from '../../lib/domain/topicOverlap';
 import {cleanTitle} from '../../lib/domain/topics';
 import {useActions, useAppState, useAppStore} from '../../lib/store/hooks';
@@ -99,17 +98,10 @@ export function TopicEditorScreen({
       }
       buttons={[{label: t('common.save'), onPress: submitForm}]}>
       <FormScrollView>
-        <FormTextField
-          autoFocus
-          multiline
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
+        <TopicTitleField
           field={getField('title')}
-          lengthRange={TEXT_LIMITS.topicTitle}
-          label={t('topics.titleLabel')}
-          placeholder={t('topics.titlePlaceholder')}
           hint={t('topics.titleHint')}
-          onSubmitEditing={submitForm}
+          onSubmit={submitForm}
         />
       </FormScrollView>
       {discardDialog}

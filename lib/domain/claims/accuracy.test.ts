@@ -1,3 +1,5 @@
+import englishBlindSet from '../../../test/fixtures/claims/blind.en.json';
+import koreanBlindSet from '../../../test/fixtures/claims/blind.ko.json';
 import englishDevelopmentSet from '../../../test/fixtures/claims/development.en.json';
 import koreanDevelopmentSet from '../../../test/fixtures/claims/development.ko.json';
 import englishHeldOutSet from '../../../test/fixtures/claims/heldOut.en.json';
@@ -33,9 +35,11 @@ describe.each([
 
 // Tuning the rules on these model-labelled sentences would void the measurement.
 describe.each([
-  ['Korean', koreanHeldOutSet],
-  ['English', englishHeldOutSet],
-])('%s held-out set', (_, {claims, lookAlikes}) => {
+  ['Korean held-out', koreanHeldOutSet],
+  ['English held-out', englishHeldOutSet],
+  ['Korean blind', koreanBlindSet],
+  ['English blind', englishBlindSet],
+])('%s set', (_, {claims, lookAlikes}) => {
   test('finds at least 90% of the claims', () => {
     expect(
       getFlaggedRatio(Object.values(claims).flat()),
