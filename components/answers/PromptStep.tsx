@@ -26,7 +26,7 @@ export function PromptStep({prompt}: {prompt: string | null}): ReactElement {
             variant="caption"
             isMuted
             numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
-            {isExpanded ? prompt : prompt.replace(/\n+(- )?/g, ' · ')}
+            {isExpanded ? prompt : prompt.replace(/\n+/g, '\n')}
           </AppText>
           <TextLink
             label={t(isExpanded ? 'prompt.showLess' : 'prompt.showAll')}

@@ -1,6 +1,8 @@
 import mapKeys from 'lodash/mapKeys';
+import sumBy from 'lodash/sumBy';
 import type {z} from 'zod';
 import type {ContentSet} from '../../types/model';
+import {getTexts} from '../domain/contentSets';
 import {SINGLETON_NAMES, type Dataset} from './dataset';
 import {
   getContentSetKey,
@@ -15,9 +17,16 @@ export type Entries = Record<string, string>;
 // Android cannot read a value over about 2 MB, and one UTF-16 code unit takes
 // up to three bytes of UTF-8.
 const MAX_SERIALIZED_LENGTH = 600_000;
+/** Fits even when JSON escapes every code unit as six. */
+const SAFE_TEXT_LENGTH = 90_000;
 
 export function exceedsRecordLimit(contentSet: ContentSet): boolean {
-  return JSON.stringify(contentSet).length > MAX_SERIALIZED_LENGTH;
+  const texts = [...getTexts(contentSet), contentSet.pendingAnswerText ?? ''];
+  // This runs on every keystroke, so ordinary posts skip the serialization.
+  return (
+    sumBy(texts, 'length') > SAFE_TEXT_LENGTH &&
+    JSON.stringify(contentSet).length > MAX_SERIALIZED_LENGTH
+  );
 }
 
 /** Returns undefined when text is not valid JSON. */

@@ -1,7 +1,7 @@
 import {addMonths} from 'date-fns/addMonths';
 import {endOfMonth} from 'date-fns/endOfMonth';
 import {startOfMonth} from 'date-fns/startOfMonth';
-import {useMemo, type ReactElement} from 'react';
+import {memo, useDeferredValue, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import {ChoiceGroup} from '../../components/ChoiceGroup';
@@ -10,6 +10,7 @@ import {useDateFormat} from '../../components/hooks/useDateFormat';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {SectionHeading} from '../../components/SectionHeading';
 import {countStreakDays, getDay, getSchedule} from '../../lib/domain/schedule';
+import type {TopicGroups} from '../../lib/domain/topics';
 import {useAppState} from '../../lib/store/hooks';
 import {selectTopicGroups} from '../../lib/store/selectors';
 import type {TabScreenProps} from '../../navigation/routeTypes';
@@ -18,14 +19,22 @@ import {ScheduleList} from './ScheduleList';
 
 const RANGES = ['day', 'month'] as const;
 
-export function CalendarScreen({
+export function CalendarScreen(
+  props: TabScreenProps<'Calendar'>,
+): ReactElement {
+  // This tab stays mounted, and must not delay a change made in another one.
+  const topicGroups = useDeferredValue(useAppState(selectTopicGroups));
+  return <CalendarContent topicGroups={topicGroups} {...props} />;
+}
+
+const CalendarContent = memo(function CalendarContentView({
   navigation,
   route,
-}: TabScreenProps<'Calendar'>): ReactElement {
+  topicGroups,
+}: TabScreenProps<'Calendar'> & {topicGroups: TopicGroups}): ReactElement {
   const {t} = useTranslation();
   const formatDate = useDateFormat();
   const today = useAppState(state => state.today);
-  const topicGroups = useAppState(selectTopicGroups);
   const range = route.params?.range ?? 'month';
   const selectedDay = getDay(route.params?.day ?? today);
   const firstDay = getDay(startOfMonth(selectedDay));
@@ -107,4 +116,4 @@ export function CalendarScreen({
       </FormScrollView>
     </ScreenLayout>
   );
-}
+});
