@@ -36,7 +36,7 @@ export const brandBlockSchema = z.object({
 export const topicSchema = z.object({
   id: idSchema,
   title: z.string(),
-  // z.array(z.string()) would double the time to load a large bank on Hermes.
+  // z.array(z.string()) makes validating a topic about 40% slower on Hermes.
   normalizedTokens: z.custom<string[]>(
     tokens =>
       Array.isArray(tokens) && tokens.every(token => typeof token === 'string'),
