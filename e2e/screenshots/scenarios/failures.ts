@@ -73,18 +73,17 @@ async function captureRenderFailure({
   screenshots,
 }: ScenarioContext): Promise<void> {
   await app.openSampleShop();
-  await createTodayPosts(app);
-  await app.tapTab(t('result.cards'));
+  await app.tapTab(t('tabs.Settings'));
   await app.page.evaluate(() => {
     // React logs the error that its boundary catches, which is expected here.
     console.error = () => {};
-    Object.defineProperty(window.previewApi.services, 'gallery', {
+    Object.defineProperty(window.previewApi.services.timePicker, 'Picker', {
       get() {
-        throw new Error('Injected failure while rendering the card preview');
+        throw new Error('Injected failure while rendering the time picker');
       },
     });
   });
-  await app.tap(t('cards.makeImages'));
+  await app.tap(t('settings.reminder.time'));
   await screenshots.capturePages('render-error', t('recovery.title'));
 }
 
