@@ -105,6 +105,16 @@ describe('before a large bank has loaded', () => {
     ).toHaveLength(1100);
   });
 
+  test('an exported image survives the rest of the load', async () => {
+    const services = await createIndexedServices();
+    const {resumeReads} = await launchUntilHome(services);
+
+    await services.files.storeImage('capture', 'export', 'card-1.png');
+    await resumeReads();
+
+    expect(services.files.cachedImageUris).toHaveLength(1);
+  });
+
   test('a failed read of the rest offers Retry', async () => {
     const services = await createIndexedServices();
     const {getState, resumeReads} = await launchUntilHome(services);

@@ -131,14 +131,6 @@ export function createLoadActions(
     }
   }
 
-  /** Removes cached exports and replaced datasets. The next launch retries a failure. */
-  async function removeStaleData(): Promise<void> {
-    await Promise.allSettled([
-      services.files.clearCache(),
-      database.removeStaleDatasets(),
-    ]);
-  }
-
   async function loadTrackingStatus(): Promise<void> {
     setState({
       isTrackingGranted: (await services.tracking.getStatus()) === 'granted',
@@ -148,6 +140,11 @@ export function createLoadActions(
   return {
     async loadData() {
       const isLaunch = getState().loadStatus === 'loading';
+      if (isLaunch) {
+        // Once Home shows, the cache may hold a new export. The next launch
+        // retries a failure of this cleanup, and of the one below.
+        services.files.clearCache().catch(noop);
+      }
       await withLoadLock(loadStoredData);
       if (getState().loadStatus !== 'ready') {
         return;
@@ -157,7 +154,10 @@ export function createLoadActions(
         refreshReminder(),
         database.flushWrites(),
         ...(isLaunch
-          ? [removeStaleData(), loadTrackingStatus().catch(noop)]
+          ? [
+              database.removeStaleDatasets().catch(noop),
+              loadTrackingStatus().catch(noop),
+            ]
           : []),
       ]);
     },
