@@ -8,7 +8,7 @@ import {selectTopic} from './selectors';
 import {showToast, type StoreContext} from './storeContext';
 
 export interface TopicActions {
-  addTopic(title: string): void;
+  addTopic(title: string): Topic;
   renameTopic(topicId: string, title: string): void;
   /** Shows a toast with Undo. */
   setTopicStatus(topicId: string, status: Topic['status']): void;
@@ -57,7 +57,11 @@ export function createTopicActions(
   }
 
   return {
-    addTopic: title => insertTopic(createTopic(title, 'manual')),
+    addTopic(title) {
+      const topic = createTopic(title, 'manual');
+      insertTopic(topic);
+      return topic;
+    },
 
     renameTopic: (topicId, title) =>
       updateTopic(topicId, getTitleFields(title)),

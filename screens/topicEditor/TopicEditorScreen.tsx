@@ -1,5 +1,4 @@
 import {StackActions} from '@react-navigation/native';
-import findLast from 'lodash/findLast';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
@@ -10,8 +9,7 @@ import {ScreenLayout} from '../../components/ScreenLayout';
 import {TopicTitleField} from '../../components/TopicTitleField';
 import {topicFormSchema} from '../../lib/domain/formSchemas';
 import {findOverlaps} from '../../lib/domain/topicOverlap';
-import {cleanTitle} from '../../lib/domain/topics';
-import {useActions, useAppState, useAppStore} from '../../lib/store/hooks';
+import {useActions, useAppState} from '../../lib/store/hooks';
 import type {RootScreenProps} from '../../navigation/routeTypes';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import type {Topic} from '../../types/model';
@@ -24,7 +22,6 @@ export function TopicEditorScreen({
 }: RootScreenProps<'TopicEditor'>): ReactElement {
   const {t} = useTranslation();
   const rootNavigation = useRootNavigation();
-  const {store} = useAppStore();
   const {addTopic, renameTopic, showToast} = useActions();
   const topics = useAppState(state => state.topics);
   const topic = topics.find(
@@ -42,20 +39,14 @@ export function TopicEditorScreen({
   const {discardDialog, saveAndLeave} = useUnsavedChangesGuard(isDirty);
 
   // A new topic joins the end of the bank, usually out of view.
-  function showAddedToast(title: string): void {
-    const addedTopic = findLast(store.getState().topics, {
-      title: cleanTitle(title),
+  function showAddedToast(addedTopic: Topic): void {
+    showToast(t('topics.added', {count: 1}), {
+      label: t('topics.writeNow'),
+      onPress: () =>
+        rootNavigation.dispatch(
+          StackActions.push('Create', {topicId: addedTopic.id}),
+        ),
     });
-    showToast(
-      t('topics.added', {count: 1}),
-      addedTopic && {
-        label: t('topics.writeNow'),
-        onPress: () =>
-          rootNavigation.dispatch(
-            StackActions.push('Create', {topicId: addedTopic.id}),
-          ),
-      },
-    );
   }
 
   function saveTitle(title: string): void {
@@ -65,8 +56,7 @@ export function TopicEditorScreen({
         renameTopic(topic.id, title);
         showToast(t('topics.renamed'));
       } else {
-        addTopic(title);
-        showAddedToast(title);
+        showAddedToast(addTopic(title));
       }
       return true;
     });
